@@ -1,0 +1,2 @@
+export * from './openStatus';
+export * from './openWindows';

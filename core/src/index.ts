@@ -1,0 +1,4 @@
+export * from './geo';
+export * from './hours';
+export * from './model';
+export * from './time';

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { photoFields } from './photo';
+import { clockSchema, latLonSchema, webUrlSchema } from './primitives';
+
+export const PLACE_KINDS = [
+  'landmark',
+  'museum',
+  'viewpoint',
+  'neighbourhood',
+  'park',
+  'sacred',
+  'market',
+  'other',
+] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export const VISIT_MINUTES: Record<PlaceKind, number> = {
+  landmark: 45,
+  museum: 120,
+  viewpoint: 30,
+  neighbourhood: 60,
+  park: 45,
+  sacred: 30,
+  market: 45,
+  other: 40,
+};
+
+export const WALK_THEMES = [
+  'essentials',
+  'beyond',
+  'museums',
+  'history',
+  'sacred',
+  'parks',
+] as const;
+export type WalkTheme = (typeof WALK_THEMES)[number];
+
+const monthDaySchema = z
+  .string()
+  .regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/, 'Expected MM-DD');
+
+export const openingRuleSchema = z.object({
+  /** 0 is Sunday. */
+  weekday: z.int().min(0).max(6),
+  open: clockSchema,
+  /** A close at or before its open falls on the next day. */
+  close: clockSchema,
+  lastEntry: clockSchema.optional(),
+  /** Both ends count, and a season may run over New Year. */
+  season: z.object({ from: monthDaySchema, to: monthDaySchema }).optional(),
+});
+export type OpeningRule = z.infer<typeof openingRuleSchema>;
+
+export const placeSchema = latLonSchema.extend({
+  id: z.string().min(1),
+  cityId: z.string().min(1),
+  title: z.string().min(1),
+  localName: z.string().default(''),
+  kind: z.enum(PLACE_KINDS),
+  summary: z.string().default(''),
+  ...photoFields,
+  /** No rules at all means that the hours are unknown. */
+  hours: z.array(openingRuleSchema).default([]),
+  /** The source's own words for the hours. */
+  hoursText: z.string().nullable().default(null),
+  /** The hours are long-standing ones that the guide has not confirmed. */
+  hoursAreUsual: z.boolean().default(false),
+  closedUntilFurtherNotice: z.boolean().default(false),
+  entry: z.enum(['free', 'ticketed']).nullable().default(null),
+  priceText: z.string().nullable().default(null),
+  /** Shown as "Tickets" where entry is ticketed, else as "Website". */
+  ticketUrl: webUrlSchema.nullable().default(null),
+  themes: z.array(z.string()).default([]),
+  /** 1 is the city's best place. */
+  rank: z.number().min(1).default(1),
+  wikipediaTitle: z.string().nullable().default(null),
+  sourceAttribution: z.string(),
+  /** The page that the summary came from. */
+  sourceUrl: webUrlSchema.nullable().default(null),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const storySchema = z.object({
+  placeId: z.string(),
+  summary: z.string(),
+  attribution: z.string(),
+  sourceUrl: webUrlSchema.nullable(),
+});
+export type Story = z.infer<typeof storySchema>;
