@@ -1,3 +1,4 @@
+export * from './cities';
 export * from './geo';
 export * from './hours';
 export * from './model';

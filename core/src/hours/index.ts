@@ -1,2 +1,3 @@
 export * from './openStatus';
 export * from './openWindows';
+export * from './parse';

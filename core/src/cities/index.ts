@@ -1,0 +1,3 @@
+export * from './builtInCities';
+export * from './starterDeck';
+export * from './starterRecord';
