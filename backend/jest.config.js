@@ -2,6 +2,11 @@ process.env.OFFLINE = '1';
 
 export default {
   roots: ['<rootDir>/src'],
+  testEnvironment: '<rootDir>/test/environment.js',
+  moduleNameMapper: { '^@electric-sql/pglite$': '<rootDir>/test/pglite.cjs' },
+  // A new PGlite database takes seconds and most of a gigabyte.
+  testTimeout: 60_000,
+  maxWorkers: 2,
   transform: {
     '\\.ts$': [
       '@swc/jest',

@@ -1,0 +1,20 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { DatabaseModule } from './database/database.module';
+import { HealthModule } from './health/health.module';
+import { HttpModule } from './http/http.module';
+import type { Settings } from './settings/settings';
+import { SettingsModule } from './settings/settings.module';
+
+@Module({
+  imports: [
+    // Settings, HttpClient, Database and ContentCache are global: inject them by type.
+    DatabaseModule,
+    HttpModule,
+    HealthModule,
+  ],
+})
+export class AppModule {
+  static with(settings: Settings): DynamicModule {
+    return { module: AppModule, imports: [SettingsModule.with(settings)] };
+  }
+}
