@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/App';
+import { createStore } from './src/store/createStore';
 
-AppRegistry.registerComponent(appName, () => App);
+const store = createStore();
+
+AppRegistry.registerComponent(name, () => () => <App store={store} />);

@@ -1,0 +1,65 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const API = /^\/(auth|cities|places|route|map)\b/;
+
+// Screens under the top one stay mounted, so everything here looks only at what is visible.
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+
+export const text = (page: Page, content: string | RegExp) =>
+  page.locator('#phone').getByText(content).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** From the Cities tab. */
+export const openCity = (page: Page, name: string) =>
+  button(page, new RegExp(`^${name}, `))
+    .first()
+    .click();
+
+/** Cuts the app off from the backend while the page itself can still be reloaded. */
+export const goOffline = (page: Page) =>
+  page.route(
+    url => API.test(url.pathname),
+    route => route.abort('internetdisconnected'),
+  );
+
+export const goOnline = (page: Page) => page.unrouteAll();
+
+/** Call before the page loads. */
+export const setTextScale = (page: Page, scale: number) =>
+  page.addInitScript(percent => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(`html { font-size: ${percent}% }`);
+    document.adoptedStyleSheets = [sheet];
+  }, scale * 100);
+
+/** Stores records, keyed like `trip/<id>`, and restarts the app on them. */
+export async function restartWith(page: Page, records: Record<string, unknown>) {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Cities' }).or(button(page, 'Back')).first().waitFor();
+  await page.evaluate(async entries => {
+    const opening = indexedDB.open('walkday');
+    await new Promise(resolve => opening.addEventListener('success', resolve));
+    const [name] = opening.result.objectStoreNames;
+    const transaction = opening.result.transaction(name, 'readwrite');
+    for (const [key, data] of entries) {
+      transaction.objectStore(name).put(JSON.stringify({ version: 1, data }), key);
+    }
+    await new Promise(resolve => transaction.addEventListener('complete', resolve));
+  }, Object.entries(records));
+  await page.reload();
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(
+    violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`)),
+  ).toEqual([]);
+}

@@ -1,0 +1,23 @@
+import { test as base, expect } from '@playwright/test';
+
+/** Wednesday, 07:00 in Rome. */
+export const MORNING = new Date('2027-01-06T06:00:00Z');
+
+/** Starts the clock at MORNING, and fails any test whose page logs an error. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(String(error.stack)));
+    page.on('console', message => {
+      // The browser itself logs each request that a test cuts off or has refused.
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+        errors.push(message.text());
+      }
+    });
+    await page.clock.setSystemTime(MORNING);
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,57 @@
+/* Declared in CSS, not with FontFace: the recap's capture measures text in a copy of the document. */
+@font-face {
+  font-family: Fraunces-SemiBold;
+  src: url('../assets/fonts/Fraunces-SemiBold.ttf');
+}
+@font-face {
+  font-family: Fraunces-Italic;
+  src: url('../assets/fonts/Fraunces-Italic.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+body {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  background: #d9cdb8;
+}
+
+#phone {
+  position: relative;
+  display: flex;
+  width: 100%;
+  height: 100%;
+  overflow: clip;
+  background: #faf4e8;
+  user-select: none;
+}
+
+#phone * {
+  scrollbar-width: none;
+}
+
+:focus-visible {
+  outline: 2px solid #2b211b;
+  outline-offset: 2px;
+}
+
+@media (min-width: 600px) {
+  #phone {
+    width: 390px;
+    height: min(844px, 100% - 32px);
+    border-radius: 36px;
+    box-shadow:
+      0 0 0 8px #2b211b,
+      0 30px 60px rgb(43 33 27 / 35%);
+  }
+}

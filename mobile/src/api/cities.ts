@@ -1,0 +1,15 @@
+import { citySchema, placeSchema, storySchema } from '@walkday/core';
+import { z } from 'zod';
+import { request } from './client';
+
+const citiesSchema = z.array(citySchema);
+const placesSchema = z.array(placeSchema);
+
+export const searchCities = (query: string, signal: AbortSignal) =>
+  request(citiesSchema, { url: '/cities/search', params: { q: query }, signal });
+
+export const fetchPlaces = (cityId: string, signal: AbortSignal) =>
+  request(placesSchema, { url: `/cities/${encodeURIComponent(cityId)}/places`, signal });
+
+export const fetchStory = (placeId: string) =>
+  request(storySchema, { url: `/places/${encodeURIComponent(placeId)}/story` });

@@ -1,0 +1,135 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { colors, durations, easing, radii, spacing } from '../../theme';
+import { ActionBar } from '../ActionBar';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+export { BottomSheetTextInput as SheetTextInput } from '@gorhom/bottom-sheet';
+
+const SLIDE = { duration: durations.drawer, easing };
+
+interface SheetProps {
+  title: string;
+  /** Leaves the title to screen readers and the gutters to the content, which starts with a picture. */
+  bare?: boolean;
+  /** Buttons pinned under the content. */
+  actions?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={1}
+    style={[props.style, styles.backdrop]}
+  />
+);
+
+/** A bottom sheet as tall as its content, over everything. It is open for as long as it is mounted. */
+export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const [actionsSize, onActionsLayout] = useLayoutSize();
+  const mounted = useRef(false);
+
+  useEffect(() => {
+    mounted.current = true;
+    sheet.current?.present();
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      keyboardBlurBehavior="restore"
+      animationConfigs={SLIDE}
+      handleComponent={null}
+      backgroundComponent={null}
+      backdropComponent={Backdrop}
+      // The library also reports the slide that follows an unmount, when another sheet may be open.
+      onDismiss={() => mounted.current && onClose()}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingBottom: (actions ? (actionsSize?.height ?? 0) : spacing.xl) + insets.bottom,
+          }}>
+          {!bare && (
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+          )}
+          <View style={!bare && styles.content}>{children}</View>
+        </BottomSheetScrollView>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          variant={bare ? 'raised' : 'plain'}
+          onPress={() => sheet.current?.dismiss()}
+          style={[styles.close, bare && styles.closeOverPicture]}
+        />
+        {actions && (
+          <View style={[styles.actions, { paddingBottom: insets.bottom }]}>
+            <View onLayout={onActionsLayout}>
+              <ActionBar>{actions}</ActionBar>
+            </View>
+          </View>
+        )}
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
+  sheet: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  title: {
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+    paddingLeft: spacing.gutter,
+    paddingRight: 60,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  close: { position: 'absolute', top: spacing.lg, right: spacing.md },
+  closeOverPicture: { top: spacing.xl, right: spacing.xl },
+  actions: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
+});

@@ -1,0 +1,45 @@
+import { hoursOn, type LocalDate, type Place } from '@walkday/core';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from './i18n';
+
+/** "45 min", "2 h", "1 h 05". */
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return t('common.minutes', { minutes });
+  }
+  return minutes === 0
+    ? t('common.hours', { hours })
+    : t('common.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
+}
+
+/** "350 m", "7.1 km". */
+export function formatDistance(meters: number): string {
+  const rounded = Math.round(meters / 10) * 10;
+  return rounded < 1000
+    ? t('common.meters', { meters: rounded })
+    : t('common.kilometers', { kilometers: (meters / 1000).toFixed(1) });
+}
+
+const DATE_PATTERNS = { short: 'EEE d MMM', long: 'EEEE d MMMM yyyy', weekday: 'EEEE' } as const;
+
+/** "Wed 6 Jan", "Wednesday 6 January 2027" or "Wednesday". */
+export const formatDate = (date: LocalDate, style: keyof typeof DATE_PATTERNS = 'short'): string =>
+  format(parseISO(date), DATE_PATTERNS[style]);
+
+/** "09:00–19:00", "Usually 09:00–19:00", "Closed on Monday" and so on. */
+export function formatHoursOn(place: Place, date: LocalDate): string {
+  const day = hoursOn(place, date);
+  if (day.kind === 'open') {
+    const hours = day.spans.map(({ open, close }) => `${open}–${close}`).join(', ');
+    return place.hoursAreUsual ? t('common.openingHours.usually', { hours }) : hours;
+  }
+  const kind = day.kind === 'closed' && place.hoursAreUsual ? 'usuallyClosed' : day.kind;
+  return t(`common.openingHours.${kind}`, { weekday: formatDate(date, 'weekday') });
+}
+
+/** Joins the facts of one line, leaving out the empty ones. */
+export const joinFacts = (...facts: (string | false | null | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');

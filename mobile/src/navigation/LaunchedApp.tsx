@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { launch } from '../store/launch';
+import { colors } from '../theme';
+import { RootNavigator } from './RootNavigator';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+/** The screens, once stored data has been read. */
+export function LaunchedApp({ initialState }: { initialState?: InitialState }) {
+  const dispatch = useAppDispatch();
+  const launched = useAppSelector(state => state.launched);
+  const { showBoundary } = useErrorBoundary();
+
+  useEffect(() => {
+    if (!launched) {
+      dispatch(launch()).catch(showBoundary);
+    }
+  }, [dispatch, launched, showBoundary]);
+
+  if (!launched) {
+    return null;
+  }
+  return (
+    <NavigationContainer
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

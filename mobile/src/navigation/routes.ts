@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PaywallReason = 'likes' | 'guidance' | 'settings';
+
+export type TabRoutes = { Cities: undefined; Trips: undefined; Settings: undefined };
+
+/** Routes carry ids, never records, so a screen always shows the current state. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Deck: { cityId: string };
+  Shortlist: { cityId: string };
+  Walks: { cityId: string };
+  DayPlan: { tripId: string };
+  Navigation: { tripId: string };
+  Recap: { tripId: string };
+  Paywall: { reason: PaywallReason };
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,11 @@
+import { placeSchema } from '@walkday/core';
+import { z } from 'zod';
+
+export const deckSchema = z.object({
+  /** A starter deck ships with the app, so only the backend's is stored. */
+  source: z.enum(['starter', 'backend']),
+  /** The backend's tag for this content. */
+  etag: z.string().nullable(),
+  places: z.array(placeSchema),
+});
+export type Deck = z.infer<typeof deckSchema>;

@@ -1,0 +1,10 @@
+import type { RootState } from '../rootReducer';
+import type { StoredRecords } from './collections';
+
+/** Where each collection lives in the state. A record is written when its reference changes. */
+export const selectStoredRecords = (state: RootState): StoredRecords => ({
+  city: state.cities.opened,
+  deck: state.decks.byCity,
+  trip: state.trips,
+  entitlement: state.entitlement,
+});

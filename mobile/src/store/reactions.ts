@@ -1,0 +1,4 @@
+import type { Listen } from './types';
+
+/** What one feature does when another acts, such as fetching photos when a trip is saved. */
+export const REACTIONS: ((listen: Listen) => void)[] = [];

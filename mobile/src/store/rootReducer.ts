@@ -1,0 +1,19 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { citiesSlice } from './cities/citiesSlice';
+import { decksSlice } from './decks/decksSlice';
+import { entitlementSlice } from './entitlement/entitlementSlice';
+import { launchedReducer, localDataDeleted } from './lifecycle';
+import { tripsSlice } from './trips/tripsSlice';
+
+const slices = combineSlices(
+  { launched: launchedReducer },
+  citiesSlice,
+  decksSlice,
+  entitlementSlice,
+  tripsSlice,
+);
+
+export type RootState = ReturnType<typeof slices>;
+
+export const rootReducer = (state: RootState | undefined, action: UnknownAction): RootState =>
+  slices(localDataDeleted.match(action) ? undefined : state, action);

@@ -1,0 +1,4 @@
+export * from './fonts';
+export * from './motion';
+export * from './tokens';
+export * from './typography';

@@ -1,0 +1,32 @@
+/* global jest, beforeEach */
+// Native libraries are mocked at their own edge, so the app's device modules run as on a phone.
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+
+// Files and the keychain
+jest.mock(
+  'react-native-file-access',
+  () => require('react-native-file-access/jest/mock').mockRnfaModule,
+);
+
+// Location, compass and map
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+
+// Picker, capture and sharing
+
+beforeEach(async () => {
+  await require('../src/device/keyValueStore').keyValueStore.clear();
+  require('./fakeBackend').disconnectBackend();
+});
