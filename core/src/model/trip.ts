@@ -11,6 +11,7 @@ const visitWishSchema = z.object({
   mustSee: z.boolean(),
   bookedTime: clockSchema.nullable(),
 });
+export type VisitWish = z.infer<typeof visitWishSchema>;
 
 export const stopSchema = visitWishSchema.extend({
   /** Null for a break. */
@@ -22,7 +23,10 @@ export const stopSchema = visitWishSchema.extend({
   walkMinutesFromPrev: z.int().min(0),
   legPolyline: z.string(),
   legMeters: z.number().min(0),
+  /** The leg has no routed line yet, so it is a straight one with no maneuvers. */
   legEstimated: z.boolean(),
+  /** Its minutes and metres came from the router, which a matrix gives before there is a line. */
+  legTimeRouted: z.boolean().default(false),
   maneuvers: z.array(maneuverSchema),
   keptAnyway: z.boolean(),
   skipped: z.boolean(),
@@ -32,7 +36,8 @@ export type Stop = z.infer<typeof stopSchema>;
 
 export const leftOutSchema = visitWishSchema.extend({
   placeId: z.string(),
-  reason: z.enum(['closed', 'daylight', 'tooFar']),
+  /** `tooMany` marks the places beyond the most that one plan weighs. */
+  reason: z.enum(['closed', 'daylight', 'tooFar', 'tooMany']),
 });
 export type LeftOut = z.infer<typeof leftOutSchema>;
 
@@ -54,6 +59,11 @@ export const tripSchema = z.object({
   stops: z.array(stopSchema),
   wontFit: z.array(leftOutSchema),
   start: tripStartSchema,
+  /** Where and when a trip under way was last re-timed, and how many stops lay behind by then. */
+  resumed: latLonSchema
+    .extend({ at: timestampSchema, stopsBehind: z.int().min(0) })
+    .nullable()
+    .default(null),
   orderIsTravellers: z.boolean(),
   guidedStopsUsed: z.int().min(0),
   /** Copies, so that the trip opens whatever becomes of the city's deck. */

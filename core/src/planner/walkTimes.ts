@@ -1,0 +1,41 @@
+import { estimateMeters, minutesToWalk } from '../geo/estimate';
+import type { LatLon } from '../model/primitives';
+import type { Leg, WalkMatrix } from '../model/route';
+
+export type WalkTime = Pick<Leg, 'minutes' | 'meters' | 'estimated'>;
+
+/** How long the walk between any two points takes. The way back may differ. */
+export type WalkTimes = (from: LatLon, to: LatLon) => WalkTime;
+
+export const estimatedWalkTimes: WalkTimes = (from, to) => {
+  const meters = estimateMeters(from, to);
+  return { minutes: minutesToWalk(meters), meters: Math.round(meters), estimated: true };
+};
+
+/** Finds a point's position in `points` by its coordinates. */
+function pointIndex(points: readonly LatLon[]): (point: LatLon) => number | undefined {
+  // Two levels of numbers, as making a text key for each of a plan's pairs is slow on a phone.
+  const byLat = new Map<number, Map<number, number>>();
+  points.forEach(({ lat, lon }, index) => {
+    byLat.set(lat, (byLat.get(lat) ?? new Map<number, number>()).set(lon, index));
+  });
+  return ({ lat, lon }) => byLat.get(lat)?.get(lon);
+}
+
+/** The routed pairs of `matrix`, which was asked for over `points`. Other pairs go to `otherwise`. */
+export function routedWalkTimes(
+  points: readonly LatLon[],
+  matrix: WalkMatrix,
+  otherwise: WalkTimes = estimatedWalkTimes,
+): WalkTimes {
+  const indexOf = pointIndex(points);
+  return (from, to) => {
+    const row = indexOf(from) ?? -1;
+    const column = indexOf(to) ?? -1;
+    const minutes = matrix.minutes[row]?.[column];
+    const meters = matrix.meters[row]?.[column];
+    return minutes === undefined || meters === undefined || matrix.estimated[row]?.[column]
+      ? otherwise(from, to)
+      : { minutes, meters, estimated: false };
+  };
+}

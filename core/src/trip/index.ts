@@ -1,0 +1,11 @@
+export { placeInTrip, plannedArrivalOf, stopsBehind, type TripContext } from './agenda';
+export * from './changes';
+export * from './edits';
+export * from './fixes';
+export * from './leftOut';
+export * from './oneMorePlace';
+export { planTrip, type TripRequest } from './planTrip';
+export * from './routing';
+export type { StopNote, StopWarning } from './stopNotes';
+export * from './timeline';
+export * from './underWay';

@@ -1,0 +1,74 @@
+import type { LatLon } from '../model/primitives';
+import { MAX_ROUTE_POINTS, type Leg } from '../model/route';
+import type { Trip } from '../model/trip';
+import type { Search } from '../planner/search';
+import type { WalkTimes } from '../planner/walkTimes';
+import { agendaOf, legsAhead, tripOf, type TripContext } from './agenda';
+import { settled } from './arrange';
+import { isSamePoint } from './knownLegs';
+
+const coordinatesOf = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
+
+/** What to ask `/route/walk` for: where the walk goes on from, then each place ahead. */
+export function routePointsOf(trip: Trip): LatLon[] {
+  const legs = legsAhead(trip);
+  const points = legs[0] ? [legs[0].from, ...legs.map(leg => leg.to)] : [];
+  return points.slice(0, MAX_ROUTE_POINTS).map(coordinatesOf);
+}
+
+/** What to ask `/route/matrix` for, the planned places first. Never the traveller's own position. */
+export function matrixPointsOf(trip: Trip): LatLon[] {
+  const planned = new Set(trip.stops.map(stop => stop.placeId));
+  const byRank = [...trip.places].sort((one, other) => one.rank - other.rank);
+  return [
+    ...(trip.start.kind === 'position' ? [] : [trip.start]),
+    ...byRank.filter(place => planned.has(place.id)),
+    ...byRank.filter(place => !planned.has(place.id)),
+  ]
+    .slice(0, MAX_ROUTE_POINTS)
+    .map(coordinatesOf);
+}
+
+/** Every leg ahead has its routed line, so the trip can be guided with no signal. */
+export const isFullyRouted = (trip: Trip): boolean =>
+  legsAhead(trip).every(({ stop }) => !stop.legEstimated);
+
+/**
+ * Takes in the `legs` that were routed through `points` and re-times the trip, keeping its order.
+ * Legs are matched by their ends, so an answer that comes after an edit does no harm.
+ */
+export function applyLegs(
+  trip: Trip,
+  points: readonly LatLon[],
+  legs: readonly Leg[],
+  context: TripContext,
+): Trip {
+  const stops = [...trip.stops];
+  for (const { from, to, stop } of legsAhead(trip)) {
+    const leg = legs.find(({ estimated }, index) => {
+      const [legFrom, legTo] = [points[index], points[index + 1]];
+      return !estimated && legFrom && legTo && isSamePoint(legFrom, from) && isSamePoint(legTo, to);
+    });
+    if (leg) {
+      stops[trip.stops.indexOf(stop)] = {
+        ...stop,
+        walkMinutesFromPrev: leg.minutes,
+        legPolyline: leg.polyline,
+        legMeters: leg.meters,
+        legEstimated: false,
+        legTimeRouted: true,
+        maneuvers: leg.maneuvers,
+      };
+    }
+  }
+  const isUnchanged = stops.every((stop, index) => stop === trip.stops[index]);
+  return isUnchanged ? trip : tripOf(agendaOf({ ...trip, stops }, context.walkTimes), context.now);
+}
+
+/** Takes in routed times: a draft is planned again, and a saved or dragged order is only re-timed. */
+export function* applyWalkTimes(
+  trip: Trip,
+  { now, walkTimes }: TripContext & { walkTimes: WalkTimes },
+): Search<Trip> {
+  return tripOf(yield* settled(agendaOf(trip, walkTimes)), now);
+}
