@@ -1,4 +1,5 @@
 import { Module, type DynamicModule } from '@nestjs/common';
+import { CitiesModule } from './cities/cities.module';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
@@ -11,6 +12,7 @@ import { SettingsModule } from './settings/settings.module';
     DatabaseModule,
     HttpModule,
     HealthModule,
+    CitiesModule,
   ],
 })
 export class AppModule {

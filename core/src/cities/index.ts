@@ -1,3 +1,6 @@
 export * from './builtInCities';
+export * from './otherNames';
+export * from './searchBuiltInCities';
+export * from './searchText';
 export * from './starterDeck';
 export * from './starterRecord';

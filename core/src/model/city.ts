@@ -15,6 +15,8 @@ export const citySchema = cityPositionSchema.extend({
   name: z.string().min(1),
   localName: z.string(),
   country: z.string(),
+  /** The state or province of a searched city, which tells namesakes apart. */
+  region: z.string().optional(),
   builtIn: z.boolean().default(false),
   lastOpened: timestampSchema.nullable().default(null),
   ...photoFields,

@@ -1,0 +1,154 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  BUILT_IN_CITIES,
+  builtInNames,
+  distanceMeters,
+  foldName,
+  MAX_CITY_RESULTS,
+  namesArea,
+  readCityQuery,
+  type City,
+  type QueryReading,
+} from '@walkday/core';
+import { Areas, type Area } from './areas';
+import { guessLocalName } from './localName';
+import { NameIndex, type NameLookup } from './nameIndex';
+import { BUILT_IN_POINTS, fameOf, matchPoints } from './ranking';
+import { readGazetteerFile, rowAt, rowOffsets, type GazetteerRow } from './rows';
+
+export interface FoundCity {
+  city: City;
+  row: GazetteerRow;
+}
+
+interface Entry {
+  /** Where its row starts in the file, which is decoded only for the few that are shown. */
+  offset: number;
+  geonamesId: number;
+  fame: number;
+  area: Area;
+}
+
+const SEARCHED_ID_PREFIX = 'gn-';
+const SAME_CITY_METERS = 25_000;
+const WORK_SLICE_MS = 5;
+
+/** Every town of 500 people or more, by any of its names. */
+export class Gazetteer {
+  private readonly entries: Entry[] = [];
+  private readonly names = new NameIndex();
+  private readonly builtIn = new Map<number, City>();
+
+  private constructor(private readonly file: Buffer) {}
+
+  /** Builds the index in short slices, so that the server answers other requests meanwhile. */
+  static async load(signal?: AbortSignal): Promise<Gazetteer> {
+    const gazetteer = new Gazetteer(await readGazetteerFile());
+    const steps = gazetteer.build();
+    let sliceStart = performance.now();
+    while (!steps.next().done) {
+      if (performance.now() - sliceStart > WORK_SLICE_MS) {
+        await setImmediate();
+        signal?.throwIfAborted();
+        sliceStart = performance.now();
+      }
+    }
+    return gazetteer;
+  }
+
+  /** Best first. `names` is for comparing the index with another way to look names up. */
+  search(query: string, names: NameLookup = this.names): FoundCity[] {
+    const readings = readCityQuery(query);
+    let best = this.bestEntries(readings, names);
+    // An area that isn't known here, such as a county, shouldn't hide the city.
+    const beforeComma = readings.find(({ area, guessed }) => area && !guessed);
+    if (best.length === 0 && beforeComma) {
+      const country = foldName(query.split(',').at(-1) ?? '');
+      best = this.bestEntries([{ ...beforeComma, area: country }], names);
+      best = best.length > 0 ? best : this.bestEntries([{ ...beforeComma, area: '' }], names);
+    }
+    return best.map(entry => this.describe(entry));
+  }
+
+  findById(id: string): FoundCity | undefined {
+    const geonamesId = Number(id.slice(SEARCHED_ID_PREFIX.length));
+    const entry = this.entries.find(one => one.geonamesId === geonamesId);
+    const found = entry && this.describe(entry);
+    return found?.city.id === id ? found : undefined;
+  }
+
+  private *build(): Generator<void> {
+    const areas = new Areas();
+    for (const offset of rowOffsets(this.file)) {
+      const row = rowAt(this.file, offset);
+      const main = foldName(row.name);
+      for (const name of new Set([main, ...row.otherNames.map(foldName)])) {
+        this.names.add(name, this.entries.length, name === main);
+      }
+      const area = areas.of(row.countryCode, row.regionCode);
+      this.entries.push({ offset, geonamesId: row.geonamesId, fame: fameOf(row), area });
+      yield;
+    }
+    yield* this.names.seal();
+    for (const city of BUILT_IN_CITIES) {
+      this.adopt(city);
+      yield;
+    }
+    yield* this.names.seal();
+  }
+
+  /** Makes the gazetteer's row for a built-in city answer as that city. */
+  private adopt(city: City) {
+    const entry = this.bestEntries(readCityQuery(city.name), this.names).find(
+      ({ offset }) => distanceMeters(city, rowAt(this.file, offset)) < SAME_CITY_METERS,
+    );
+    if (!entry) {
+      throw new Error(`The gazetteer has no row for the built-in city ${city.id}`);
+    }
+    entry.fame += BUILT_IN_POINTS;
+    this.builtIn.set(entry.geonamesId, city);
+    const row = this.entries.indexOf(entry);
+    for (const name of builtInNames(city)) {
+      this.names.add(foldName(name), row, name === city.name || name === city.localName);
+    }
+  }
+
+  private bestEntries(readings: QueryReading[], names: NameLookup): Entry[] {
+    let best: { entry: Entry; score: number }[] = [];
+    for (const reading of readings) {
+      for (const match of names.find(reading.name)) {
+        const entry = this.entries[match.row];
+        if (!entry || (reading.guessed && !match.whole)) {
+          continue;
+        }
+        const score = entry.fame + matchPoints(match, reading);
+        const toBeat = best.find(one => one.entry === entry) ?? best[MAX_CITY_RESULTS - 1];
+        if (score > (toBeat?.score ?? -Infinity) && namesArea(reading.area, entry.area.names)) {
+          best = [...best.filter(one => one !== toBeat), { entry, score }];
+          best.sort((a, b) => b.score - a.score);
+        }
+      }
+    }
+    return best.map(({ entry }) => entry);
+  }
+
+  private describe({ offset, geonamesId, area }: Entry): FoundCity {
+    const row = rowAt(this.file, offset);
+    const city = this.builtIn.get(geonamesId) ?? {
+      id: `${SEARCHED_ID_PREFIX}${geonamesId}`,
+      name: row.name,
+      localName: guessLocalName(row),
+      country: area.country,
+      region: area.region,
+      lat: row.lat,
+      lon: row.lon,
+      timezone: row.timezone,
+      builtIn: false,
+      lastOpened: null,
+      photoUrl: '',
+      blurhash: '',
+      photoCredit: null,
+    };
+    return { city, row };
+  }
+}

@@ -1,0 +1,92 @@
+export const MAX_CITY_QUERY_LENGTH = 100;
+export const MAX_CITY_RESULTS = 10;
+
+// Only the marks that people leave out: Latin, Greek and Cyrillic accents, and Hebrew and Arabic
+// vowels. Those of kana, Thai and the Indic scripts tell names apart (パリ is Paris, バリ is Bali).
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670]/g;
+const UNSPOKEN = /['`\u00ad\u02b9-\u02bf\u0640\u05f3\u200b-\u200f\u2018\u2019\ufeff]/g;
+const SEPARATORS = /[^a-z0-9\u00c0-\uffff]|[\u05be\u060c\u2000-\u206f\u2212\u3001\u3002\u30fb]/;
+const HIRAGANA = /[\u3041-\u3096]/g;
+const HIRAGANA_TO_KATAKANA = 0x60;
+
+/** Letters that Unicode doesn't split into a plain letter and a mark. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  ə: 'a',
+  ς: 'σ',
+  ی: 'ي',
+  ى: 'ي',
+  ک: 'ك',
+  ة: 'ه',
+};
+const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+const LONG_FORMS = new Map([
+  ['st', 'saint'],
+  ['ste', 'sainte'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+]);
+
+function foldLetters(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(HIRAGANA, kana => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA));
+}
+
+const wordsOf = (text: string): string[] =>
+  foldLetters(text).replace(UNSPOKEN, '').split(SEPARATORS).filter(Boolean);
+
+// A last "st" is left alone, since it may be the start of Stockholm.
+const joinWords = (words: string[]): string =>
+  words.map((word, at) => (at < words.length - 1 && LONG_FORMS.get(word)) || word).join('');
+
+/** What is left of a name without case, accents, spaces and punctuation. */
+export const foldName = (text: string): string => joinWords(wordsOf(text));
+
+export interface QueryReading {
+  /** The start of a city's folded name. */
+  name: string;
+  /** The folded state or country that follows it, if any. */
+  area: string;
+  /** No comma says that the name ends here. */
+  guessed: boolean;
+}
+
+/** Every way to read a query as a name and then an area, with the whole query as a name first. */
+export function readCityQuery(query: string): QueryReading[] {
+  const parts = query.split(/[,(，、،（]/).map(wordsOf);
+  const words = parts.flat();
+  const wordsBeforeComma = parts.find(part => part.length > 0)?.length;
+  return words.map((_, areaWords) => {
+    const nameWords = words.length - areaWords;
+    return {
+      name: joinWords(words.slice(0, nameWords)),
+      area: joinWords(words.slice(nameWords)),
+      guessed: areaWords > 0 && nameWords !== wordsBeforeComma,
+    };
+  });
+}
+
+/** Whether `area` is some of these folded names in a row. The last may be unfinished. */
+export function namesArea(area: string, names: readonly string[], partsLeft = 3): boolean {
+  return names.some(
+    name =>
+      name.startsWith(area) ||
+      (partsLeft > 1 &&
+        area.startsWith(name) &&
+        namesArea(area.slice(name.length), names, partsLeft - 1)),
+  );
+}
