@@ -3,6 +3,7 @@ export * from './geo';
 export * from './hours';
 export * from './model';
 export * from './planner';
+export * from './sketch';
 export * from './time';
 export * from './trip';
 export * from './walks';

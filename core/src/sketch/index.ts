@@ -1,0 +1,2 @@
+export * from './layoutSketch';
+export * from './sketchRoute';

@@ -1,0 +1,119 @@
+import { decodePolyline } from '../geo/polyline';
+import { toPlane, type PlanePoint } from '../geo/sphere';
+import type { LatLon } from '../model/primitives';
+import type { SketchRoute } from './sketchRoute';
+import { spreadPins } from './spreadPins';
+
+export interface SketchPin extends PlanePoint {
+  number: number;
+  highlighted: boolean;
+  /** Where the stop really is, when the pin had to move clear of it. */
+  anchor: PlanePoint | null;
+}
+
+/** A route in the units of its frame, north up and to one scale. */
+export interface Sketch {
+  width: number;
+  height: number;
+  pinRadius: number;
+  pins: SketchPin[];
+  lines: { points: PlanePoint[]; dashed: boolean }[];
+  start: PlanePoint | null;
+  unitsPerMeter: number;
+}
+
+export interface SketchFrame {
+  width: number;
+  height: number;
+  pinRadius: number;
+  /** Kept clear around the pins. */
+  padding?: number;
+}
+
+/** Stops in one square are drawn close together, not blown up to fill the frame. */
+const LEAST_SPAN_METERS = 150;
+
+function boundsOf(points: readonly PlanePoint[]) {
+  let [west, east, south, north] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const { x, y } of points) {
+    [west, east] = [Math.min(west, x), Math.max(east, x)];
+    [south, north] = [Math.min(south, y), Math.max(north, y)];
+  }
+  return {
+    centre: { x: (west + east) / 2, y: (south + north) / 2 },
+    width: Math.max(east - west, LEAST_SPAN_METERS),
+    height: Math.max(north - south, LEAST_SPAN_METERS),
+  };
+}
+
+/** Leaves out the wiggles too small to see. Both ends stay. */
+function thinned(points: readonly PlanePoint[], step: number): PlanePoint[] {
+  const kept: PlanePoint[] = [];
+  points.forEach((point, index) => {
+    const last = kept.at(-1);
+    const isEnd = index === points.length - 1;
+    if (!last || isEnd || Math.hypot(point.x - last.x, point.y - last.y) >= step) {
+      kept.push(point);
+    }
+  });
+  return kept;
+}
+
+function inMeters({ stops, legs, start }: SketchRoute) {
+  const paths = legs.map(leg => decodePolyline(leg.polyline));
+  const origin: LatLon = stops[0] ?? start ?? paths.flat()[0] ?? { lat: 0, lon: 0 };
+  const flatten = (point: LatLon) => toPlane(point, origin);
+  const plane = {
+    stops: stops.map(flatten),
+    paths: paths.map(path => path.map(flatten)),
+    start: start ? flatten(start) : null,
+  };
+  const all = [flatten(origin), ...plane.stops, ...plane.paths.flat()];
+  return { ...plane, bounds: boundsOf(plane.start ? [...all, plane.start] : all) };
+}
+
+/** Width over height of the ground that a route covers. */
+export function sketchAspectOf(route: SketchRoute): number {
+  const { width, height } = inMeters(route).bounds;
+  return width / height;
+}
+
+export function layoutSketch(route: SketchRoute, frame: SketchFrame): Sketch {
+  const { width, height, padding = 0 } = frame;
+  const { stops, paths, start, bounds } = inMeters(route);
+  const margin = 2 * (padding + frame.pinRadius);
+  const unitsPerMeter = Math.max(
+    0,
+    Math.min((width - margin) / bounds.width, (height - margin) / bounds.height),
+  );
+  const place = ({ x, y }: PlanePoint): PlanePoint => ({
+    x: width / 2 + (x - bounds.centre.x) * unitsPerMeter,
+    y: height / 2 - (y - bounds.centre.y) * unitsPerMeter,
+  });
+
+  const anchors = stops.map(place);
+  const { centres, radius } = spreadPins(anchors, frame.pinRadius, width, height);
+  return {
+    width,
+    height,
+    unitsPerMeter,
+    pinRadius: radius,
+    start: start && place(start),
+    pins: route.stops.map(({ number, highlighted = false }, index) => {
+      const [centre, anchor] = [centres[index]!, anchors[index]!];
+      const movedClear = Math.hypot(centre.x - anchor.x, centre.y - anchor.y) > radius;
+      return {
+        ...centre,
+        number: number ?? index + 1,
+        highlighted,
+        anchor: movedClear ? anchor : null,
+      };
+    }),
+    lines: route.legs
+      .map((leg, index) => ({
+        points: thinned(paths[index]!.map(place), radius / 5),
+        dashed: leg.estimated,
+      }))
+      .filter(line => line.points.length > 1),
+  };
+}

@@ -1,0 +1,88 @@
+import type { PlanePoint, Sketch } from '@walkday/core';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { colors } from '../../theme';
+import { Text } from '../Text';
+
+interface SketchDrawingProps {
+  sketch: Sketch;
+  /** Points for each unit of the sketch. */
+  scale?: number;
+}
+
+const pathThrough = (points: readonly PlanePoint[]) =>
+  `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+
+/** Draws a sketch that is already laid out. The numbers are text, so that a capture keeps their font. */
+export function SketchDrawing({ sketch, scale = 1 }: SketchDrawingProps) {
+  const { width, height, pinRadius, pins, lines, start } = sketch;
+  const stroke = pinRadius / 4;
+  const diameter = 2 * pinRadius * scale;
+  const numberSize = { fontSize: diameter * 0.46, lineHeight: diameter };
+  return (
+    <View aria-hidden style={{ width: width * scale, height: height * scale }}>
+      <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+        <G fill="none" stroke={colors.accent} strokeLinecap="round" strokeLinejoin="round">
+          {lines.map(({ points, dashed }, index) => (
+            <Path
+              key={index}
+              testID={dashed ? 'sketch-estimated-leg' : 'sketch-routed-leg'}
+              d={pathThrough(points)}
+              strokeWidth={dashed ? stroke * 0.8 : stroke}
+              strokeDasharray={dashed ? [stroke * 1.4, stroke * 1.9] : undefined}
+            />
+          ))}
+        </G>
+        {start && (
+          <Circle
+            cx={start.x}
+            cy={start.y}
+            r={pinRadius * 0.45}
+            fill={colors.ink}
+            stroke={colors.card}
+            strokeWidth={stroke * 0.6}
+          />
+        )}
+        {pins.map(
+          ({ anchor, ...pin }, index) =>
+            anchor && (
+              <G key={index} stroke={colors.accentDeep} strokeWidth={stroke / 3}>
+                <Path d={pathThrough([anchor, pin])} />
+                <Circle cx={anchor.x} cy={anchor.y} r={stroke * 0.7} fill={colors.accentDeep} />
+              </G>
+            ),
+        )}
+        {pins.map(({ x, y, highlighted }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={pinRadius - stroke * 0.3}
+            fill={highlighted ? colors.sun : colors.accent}
+            stroke={colors.card}
+            strokeWidth={stroke * 0.6}
+          />
+        ))}
+      </Svg>
+      {pins.map(({ x, y, number, highlighted }, index) => (
+        <Text
+          key={index}
+          testID="sketch-stop"
+          variant="label"
+          color={highlighted ? 'ink' : 'onAccent'}
+          maxScale={1}
+          style={[
+            styles.number,
+            numberSize,
+            { left: (x - pinRadius) * scale, top: (y - pinRadius) * scale, width: diameter },
+          ]}>
+          {number}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { position: 'absolute', textAlign: 'center', includeFontPadding: false },
+});

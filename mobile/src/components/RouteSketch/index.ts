@@ -1,0 +1,2 @@
+export * from './RouteSketch';
+export * from './SketchDrawing';
