@@ -1,3 +1,4 @@
 export * from './calendar';
 export * from './cityTime';
 export * from './dayEnd';
+export * from './readClock';
