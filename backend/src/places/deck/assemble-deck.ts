@@ -1,0 +1,157 @@
+import { parseOpeningHours, STARTER_ATTRIBUTION, type LatLon, type Place } from '@walkday/core';
+import { GUIDE_ATTRIBUTION, type Candidate } from './candidate';
+import { slugify } from './names';
+import { readPrice } from './price';
+import { bestFirst, isWithinCity, themesOf } from './ranking';
+import { mergeDuplicates, PlaceIndex } from './same-place';
+
+/** A place that may still lack its photo, with the files that could be it, best first. */
+export interface Draft {
+  place: Place;
+  images: string[];
+  wikidataId?: string;
+}
+
+interface DeckParts {
+  city: LatLon & { id: string };
+  candidates: readonly Candidate[];
+  /** These lead the deck and keep their ids, order, names and kinds. */
+  starter?: readonly Draft[];
+  /** The deck being replaced, whose ids carry over. */
+  previous?: readonly Place[];
+  maxPlaces?: number;
+}
+
+type Located = Candidate & { position: LatLon };
+
+const MIN_TELLING_SUMMARY = 80;
+const PRACTICAL_CREDIT = 'Hours, price and link from Wikivoyage, CC BY-SA 4.0';
+
+export function indexPlaces(drafts: readonly Omit<Draft, 'images'>[]): PlaceIndex<Place> {
+  const index = new PlaceIndex<Place>();
+  for (const { place, wikidataId } of drafts) {
+    index.add({ ...place, position: place, wikidataId }, place);
+  }
+  return index;
+}
+
+function hoursOf({ hoursText }: Candidate) {
+  const { rules, closedUntilFurtherNotice } = parseOpeningHours(hoursText);
+  return {
+    hours: rules,
+    hoursText: hoursText || null,
+    hoursAreUsual: false,
+    closedUntilFurtherNotice,
+  };
+}
+
+/** The credit for a summary by `author`, on a place whose practical details may be the guide's. */
+export function creditFor(
+  author: string,
+  details: Pick<Place, 'priceText' | 'ticketUrl'>,
+  hasGuideHours: boolean,
+) {
+  const usesGuide = hasGuideHours || details.priceText || details.ticketUrl;
+  return usesGuide && author !== GUIDE_ATTRIBUTION ? `${author}. ${PRACTICAL_CREDIT}` : author;
+}
+
+function newPlace(candidate: Located): Omit<Place, 'id' | 'cityId' | 'rank' | 'themes'> {
+  const details = { ...readPrice(candidate.price), ticketUrl: candidate.website || null };
+  return {
+    title: candidate.title,
+    localName: candidate.localName,
+    kind: candidate.kind ?? (candidate.isHistoric ? 'landmark' : 'other'),
+    ...candidate.position,
+    summary: candidate.summary,
+    photoUrl: '',
+    blurhash: '',
+    photoCredit: null,
+    ...hoursOf(candidate),
+    ...details,
+    wikipediaTitle: candidate.wikipediaTitle || null,
+    sourceAttribution: creditFor(candidate.source.attribution, details, candidate.hoursText !== ''),
+    sourceUrl: candidate.source.url,
+  };
+}
+
+function confirmedByGuide({ place, images }: Draft, live: Candidate): Draft {
+  const liveHours = hoursOf(live);
+  const hasLiveHours =
+    liveHours.hours.length > 0 ||
+    liveHours.closedUntilFurtherNotice ||
+    (live.hoursText !== '' && !place.hoursAreUsual);
+  const price = readPrice(live.price);
+  const updated: Place = {
+    ...place,
+    ...(hasLiveHours && liveHours),
+    localName: place.localName || live.localName,
+    entry: price.entry ?? place.entry,
+    priceText: price.priceText,
+    ticketUrl: live.website || null,
+    wikipediaTitle: place.wikipediaTitle ?? (live.wikipediaTitle || null),
+    ...(live.isGone && { closedUntilFurtherNotice: true }),
+  };
+  if (live.summary.length >= MIN_TELLING_SUMMARY) {
+    updated.summary = live.summary;
+    updated.sourceAttribution = creditFor(live.source.attribution, updated, hasLiveHours);
+    updated.sourceUrl = live.source.url;
+  } else if (place.sourceAttribution === STARTER_ATTRIBUTION) {
+    updated.sourceAttribution = creditFor(STARTER_ATTRIBUTION, updated, hasLiveHours);
+    updated.sourceUrl = updated.sourceAttribution === STARTER_ATTRIBUTION ? null : live.source.url;
+  }
+  return { place: updated, images: [...images, ...live.images] };
+}
+
+function freeId(preferred: string, taken: Set<string>): string {
+  let id = preferred;
+  for (let copy = 2; taken.has(id); copy++) {
+    id = `${preferred}-${copy}`;
+  }
+  taken.add(id);
+  return id;
+}
+
+/** Turns what the sources said into a ranked deck. */
+export function assembleDeck(parts: DeckParts): Draft[] {
+  const { city, starter = [], previous = [], maxPlaces = Infinity } = parts;
+  const starterIndex = indexPlaces(starter);
+  const liveByStarterId = new Map<string, Candidate>();
+  const newcomers: Located[] = [];
+  for (const candidate of bestFirst(mergeDuplicates(parts.candidates), city)) {
+    const { position, title, isGone } = candidate;
+    const twin = starterIndex.find(candidate);
+    if (twin) {
+      if (candidate.origin === 'listing' && !liveByStarterId.has(twin.id)) {
+        liveByStarterId.set(twin.id, candidate);
+      }
+    } else if (position && title && !isGone && isWithinCity(position, city)) {
+      newcomers.push({ ...candidate, position });
+    }
+  }
+
+  const chosen = newcomers.slice(0, Math.max(0, maxPlaces - starter.length));
+  const previousIndex = indexPlaces(previous.map(place => ({ place })));
+  const taken = new Set(starter.map(({ place }) => place.id));
+  // Ids that carry over are claimed first, so that a newcomer can't take one.
+  const inherited = chosen.map(candidate => {
+    const id = previousIndex.find(candidate)?.id;
+    return id && !taken.has(id) ? freeId(id, taken) : undefined;
+  });
+  const added = chosen.map((candidate, at): Draft => {
+    const rank = starter.length + at + 1;
+    const slug = slugify(candidate.wikidataId || candidate.title) || 'place';
+    const place = {
+      id: inherited[at] ?? freeId(`${city.id}-${slug}`, taken),
+      cityId: city.id,
+      ...newPlace(candidate),
+      themes: themesOf(candidate, rank, starter.length + chosen.length),
+      rank,
+    };
+    return { place, images: candidate.images };
+  });
+  const confirmed = starter.map(draft => {
+    const live = liveByStarterId.get(draft.place.id);
+    return live ? confirmedByGuide(draft, live) : draft;
+  });
+  return [...confirmed, ...added];
+}

@@ -1,0 +1,52 @@
+import type { Place } from '@walkday/core';
+import { shorten } from '../../wiki/plain-text';
+
+const MAX_PRICE_LENGTH = 40;
+const AMOUNT =
+  /\p{Sc} ?\d|\d ?\p{Sc}|\b(?:[A-Z]{3}|Rs\.?|Rp|kr) ?\d|\d ?(?:[A-Z]{3}\b|[Ee]uros?|kr|zł|Kč|Ft|yen|baht|lei|dollars?|rub|руб|円|元)/u;
+const FREE = /\b(?:free|no charge|donations?)\b/i;
+const FREE_FOR_SOME =
+  /\bfree (?:for(?! all| everyone)|on|with|to|after|every|first|1st)\b|\b(?:child|kid|under|student|member|senior|resident|sundays?\b)/i;
+const SIDE_COST = /\b(?:parking|donations?|suggested|audio|tours?)\b/i;
+
+// Commas inside a figure ("¥1,500", "€4,50") and brackets don't end a clause.
+const clausesOf = (price: string): string[] =>
+  price
+    .replace(/ ?\([^()]*\)/g, '')
+    .replace(/\.$/, '')
+    .split(/[;,] |\.(?<!\b(?:c|ca|Rs|approx)\.) /)
+    .filter(Boolean);
+
+function entryOf(price: string): Place['entry'] {
+  const clauses = clausesOf(price);
+  const [first = ''] = clauses;
+  if (FREE.test(first) && !FREE_FOR_SOME.test(first) && !AMOUNT.test(first)) {
+    return 'free';
+  }
+  if (clauses.some(clause => AMOUNT.test(clause) && !SIDE_COST.test(clause))) {
+    return 'ticketed';
+  }
+  return /\b(?:fees?|prices?|tickets?) var(?:y|ies)/i.test(price) ? 'ticketed' : null;
+}
+
+function briefly(price: string): string {
+  if (price.length <= MAX_PRICE_LENGTH) {
+    return price;
+  }
+  const clauses = clausesOf(price);
+  const main = clauses.find(clause => /adult|general/i.test(clause) && AMOUNT.test(clause));
+  return shorten(main ?? clauses[0] ?? price, MAX_PRICE_LENGTH);
+}
+
+/** The guide's free-text price as a line for a card, and whether the way in needs a ticket. */
+export function readPrice(text: string): Pick<Place, 'entry' | 'priceText'> {
+  const price = text
+    .replace(
+      /^(?:admission|entrance|entry)(?: fee| to the grounds)?(?: is |: ?| (?=\p{Sc}|free))/iu,
+      '',
+    )
+    .replace(/^free(?: admission| entry| entrance)?\.?$/i, 'Free')
+    .replace(/\.$/, '');
+  const brief = briefly(price).replace(/^[a-z](?=[a-z]{2})/, letter => letter.toUpperCase());
+  return { entry: entryOf(price), priceText: brief || null };
+}

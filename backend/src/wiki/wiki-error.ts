@@ -1,0 +1,18 @@
+export class WikiError extends Error {
+  /** Set when the same call may work later: the least time to wait before trying. */
+  readonly retryInMs?: number;
+  /** Set when the site asked for that wait, which then holds for every call. */
+  readonly isThrottled: boolean;
+
+  constructor(
+    message: string,
+    { retryInMs, isThrottled = false, cause }: Partial<Omit<WikiError, 'message'>> = {},
+  ) {
+    super(message, { cause });
+    this.retryInMs = retryInMs;
+    this.isThrottled = isThrottled;
+  }
+}
+
+export const messageOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
