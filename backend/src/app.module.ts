@@ -3,6 +3,7 @@ import { CitiesModule } from './cities/cities.module';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
+import { PlacesModule } from './places/places.module';
 import type { Settings } from './settings/settings';
 import { SettingsModule } from './settings/settings.module';
 
@@ -13,6 +14,7 @@ import { SettingsModule } from './settings/settings.module';
     HttpModule,
     HealthModule,
     CitiesModule,
+    PlacesModule,
   ],
 })
 export class AppModule {

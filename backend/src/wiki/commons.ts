@@ -1,10 +1,11 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { isWebUrl, type PhotoCredit } from '@walkday/core';
 import { encode } from 'blurhash';
 import { z } from 'zod';
 import { plainText, shorten } from './plain-text';
 import { queryTitles } from './query';
 import { WikiClient } from './wiki-client';
+import { messageOf } from './wiki-error';
 
 export interface Photo {
   photoUrl: string;
@@ -13,6 +14,7 @@ export interface Photo {
 
 /** One of the few widths that Wikimedia serves. */
 const PHOTO_WIDTH = 960;
+const BLUR_SIZE = 32;
 const MIN_WIDTH = 300;
 const MAX_ASPECT = 3.5;
 const MAX_AUTHOR_LENGTH = 100;
@@ -78,6 +80,8 @@ function toPhoto(info: z.infer<typeof infoSchema>): Photo | null {
 /** Wikimedia Commons, which Wikipedia's API answers for. */
 @Injectable()
 export class Commons {
+  private readonly logger = new Logger(Commons.name);
+
   constructor(private readonly client: WikiClient) {}
 
   /** Those of the files that are free photographs and can be credited, by file name. */
@@ -106,16 +110,23 @@ export class Commons {
     );
   }
 
-  async blurhashOf(photoUrl: string): Promise<string> {
+  /** Null when the file is gone or is no picture, so that a phone couldn't show it either. */
+  async blurhashOf(photoUrl: string): Promise<string | null> {
     const bytes = await this.client.download(photoUrl);
+    if (!bytes?.length) {
+      return null;
+    }
     // Loaded late: a server that reaches no wiki never needs its native library.
     const { default: sharp } = await import('sharp');
-    const { data, info } = await sharp(bytes)
-      .resize(32, 32, { fit: 'fill' })
+    const pixels = await sharp(bytes)
+      .resize(BLUR_SIZE, BLUR_SIZE, { fit: 'fill' })
       .toColourspace('srgb')
       .ensureAlpha()
       .raw()
-      .toBuffer({ resolveWithObject: true });
-    return encode(new Uint8ClampedArray(data), info.width, info.height, 4, 3);
+      .toBuffer()
+      .catch((error: unknown) =>
+        this.logger.warn(`${photoUrl} is no picture: ${messageOf(error)}`),
+      );
+    return pixels ? encode(new Uint8ClampedArray(pixels), BLUR_SIZE, BLUR_SIZE, 4, 3) : null;
   }
 }

@@ -1,8 +1,8 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { OnModuleDestroy } from '@nestjs/common';
-import type { AxiosResponse } from 'axios';
-import type { HttpClient } from '../http/http-client';
+import { isAxiosError, type AxiosResponse } from 'axios';
+import type { HttpClient, RequestOptions } from '../http/http-client';
 import type { Settings } from '../settings/settings';
 import { CallGate, WIKIMEDIA_LIMITS } from './call-gate';
 import { assertSuccess, readReply } from './read-reply';
@@ -11,7 +11,7 @@ import { messageOf, WikiError } from './wiki-error';
 export type Site = 'wikivoyage' | 'wikipedia' | 'wikidata';
 export type Params = Record<string, string | number>;
 
-const DEFAULT_OPTIONS = { ...WIKIMEDIA_LIMITS, timeoutMs: 20_000, backoffMs: 300 };
+const DEFAULT_OPTIONS = { ...WIKIMEDIA_LIMITS, timeoutMs: 15_000, backoffMs: 300 };
 const MAX_ATTEMPTS = 3;
 const MAX_QUERY_LENGTH = 6000;
 const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
@@ -61,8 +61,12 @@ export class WikiClient implements OnModuleDestroy {
     );
   }
 
-  download(url: string): Promise<Buffer> {
+  /** A file's bytes, or null when it is gone. */
+  download(url: string): Promise<Buffer | null> {
     const read = (host: string, response: AxiosResponse<Buffer>) => {
+      if (response.status === 404 || response.status === 410) {
+        return null;
+      }
       assertSuccess(host, response);
       return response.data;
     };
@@ -80,7 +84,7 @@ export class WikiClient implements OnModuleDestroy {
     cost: 'api' | 'media',
     read: (host: string, response: AxiosResponse) => T,
     callerSignal: AbortSignal | undefined,
-    request: (options: object) => Promise<AxiosResponse>,
+    request: (options: RequestOptions) => Promise<AxiosResponse>,
   ): Promise<T> {
     const { host } = new URL(url);
     if (!this.http.canReach(url)) {
@@ -89,26 +93,24 @@ export class WikiClient implements OnModuleDestroy {
     const signal = callerSignal
       ? AbortSignal.any([callerSignal, this.shutdown.signal])
       : this.shutdown.signal;
+    const options = { timeout: this.options.timeoutMs, validateStatus: null, signal };
     for (let attempt = 1; ; attempt++) {
-      let hasAnswered = false;
       try {
         return await this.gate.run(cost, signal, async () => {
-          const options = { timeout: this.options.timeoutMs, validateStatus: null, signal };
           const response = await request(options).catch((cause: unknown) => {
-            throw new WikiError(`${host}: ${messageOf(cause)}`, { retryInMs: 0, cause });
+            // A broken connection may mend at once. A site that timed out needs no more calls.
+            const retryInMs = isAxiosError(cause) && attempt < MAX_ATTEMPTS ? 0 : undefined;
+            if (retryInMs === undefined && !signal.aborted) {
+              this.silentAt.set(host, Date.now());
+            }
+            throw new WikiError(`${host}: ${messageOf(cause)}`, { retryInMs, cause });
           });
-          hasAnswered = true;
           this.silentAt.delete(host);
           return this.pausingIfAsked(() => read(host, response));
         });
       } catch (error) {
-        if (signal.aborted || !(error instanceof WikiError) || error.retryInMs === undefined) {
-          throw error;
-        }
-        if (attempt === MAX_ATTEMPTS) {
-          if (!hasAnswered) {
-            this.silentAt.set(host, Date.now());
-          }
+        const mayRetry = error instanceof WikiError && error.retryInMs !== undefined;
+        if (!mayRetry || attempt === MAX_ATTEMPTS || signal.aborted) {
           throw error;
         }
         await sleep(this.options.backoffMs * attempt, undefined, { signal });

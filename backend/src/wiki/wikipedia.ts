@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { plainText } from './plain-text';
 import { queryPages, queryTitles } from './query';
 import { WikiClient } from './wiki-client';
+import { messageOf } from './wiki-error';
 
 export interface Article {
   title: string;
@@ -85,8 +86,16 @@ export class Wikipedia {
       ggsradius: meters,
       ggslimit: 500,
     };
-    const { pages } = await queryPages(this.client, 'wikipedia', params, pageSchema);
-    return [...pages.values()].filter(isArticle).map(toArticle);
+    try {
+      const { pages } = await queryPages(this.client, 'wikipedia', params, pageSchema);
+      return [...pages.values()].filter(isArticle).map(toArticle);
+    } catch (error) {
+      // A mirror without the GeoData extension knows of nothing nearby.
+      if (/Unrecognized value for parameter "generator"/.test(messageOf(error))) {
+        return [];
+      }
+      throw error;
+    }
   }
 
   async introductions(titles: readonly string[]): Promise<Map<string, Introduction>> {

@@ -46,7 +46,7 @@ function hoursOf({ hoursText }: Candidate) {
 }
 
 /** The credit for a summary by `author`, on a place whose practical details may be the guide's. */
-export function creditFor(
+function creditFor(
   author: string,
   details: Pick<Place, 'priceText' | 'ticketUrl'>,
   hasGuideHours: boolean,
@@ -74,7 +74,7 @@ function newPlace(candidate: Located): Omit<Place, 'id' | 'cityId' | 'rank' | 't
   };
 }
 
-function confirmedByGuide({ place, images }: Draft, live: Candidate): Draft {
+function confirmedByGuide({ place }: Draft, live: Candidate): Draft {
   const liveHours = hoursOf(live);
   const hasLiveHours =
     liveHours.hours.length > 0 ||
@@ -99,7 +99,7 @@ function confirmedByGuide({ place, images }: Draft, live: Candidate): Draft {
     updated.sourceAttribution = creditFor(STARTER_ATTRIBUTION, updated, hasLiveHours);
     updated.sourceUrl = updated.sourceAttribution === STARTER_ATTRIBUTION ? null : live.source.url;
   }
-  return { place: updated, images: [...images, ...live.images] };
+  return { place: updated, images: place.photoUrl ? [] : live.images };
 }
 
 function freeId(preferred: string, taken: Set<string>): string {

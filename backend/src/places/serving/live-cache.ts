@@ -1,0 +1,164 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import { ContentCache } from '../../database/content-cache';
+import { messageOf } from '../../wiki/wiki-error';
+import type { Built } from '../live/deck-builder';
+import { encodeJson, sizeOf, type EncodedJson } from './encoded-json';
+
+/** Something that is built from the wikis and kept. */
+export interface LiveSource<T> {
+  key: string;
+  schema: z.ZodType<T>;
+  /** What is served until a build has worked, or null when there is nothing. */
+  fallback(): Promise<T | null>;
+  isWorthTrying(): boolean;
+  build(previous: T | undefined, onProgress: (value: T) => void): Promise<Built<T>>;
+  /** Counts of what makes it good, its size first. A refresh must keep most of each. */
+  measure(value: T): number[];
+}
+
+export interface Snapshot {
+  body: EncodedJson | null;
+  /** While a refresh runs: settles when it next has something to show, or ends. */
+  nextChange: Promise<void> | null;
+}
+
+interface Entry {
+  body: EncodedJson | null;
+  refreshAt: number;
+}
+
+const MINUTE = 60_000;
+export const FRESH_MS = 7 * 24 * 60 * MINUTE;
+export const RETRY_MS = 15 * MINUTE;
+/** With nothing to show, a traveller is waiting. Long enough for their next poll to hear of it. */
+export const RETRY_EMPTY_MS = 4000;
+const MAX_BYTES = 64 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 1024;
+const MAX_REFRESHES = 24;
+const KEPT_SHARE = 0.7;
+
+class Refresh {
+  nextChange!: Promise<void>;
+  private announce = () => {};
+
+  constructor() {
+    this.changed();
+  }
+
+  changed(): void {
+    this.announce();
+    this.nextChange = new Promise(resolve => (this.announce = resolve));
+  }
+}
+
+/** Serves from memory, then the database, and refreshes behind the answer, once for all who ask. */
+@Injectable()
+export class LiveCache implements BeforeApplicationShutdown {
+  private readonly logger = new Logger(LiveCache.name);
+  private readonly loads = new Map<string, Promise<Entry>>();
+  private readonly refreshes = new Map<string, { refresh: Refresh; done: Promise<void> }>();
+  private readonly entries = new LRUCache<string, Entry>({
+    maxSize: MAX_BYTES,
+    sizeCalculation: ({ body }) => ENTRY_OVERHEAD_BYTES + (body ? sizeOf(body) : 0),
+  });
+
+  constructor(private readonly database: ContentCache) {}
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.all([...this.refreshes.values()].map(({ done }) => done));
+  }
+
+  /** What there is now. Starts a refresh when that is due. */
+  async get<T>(source: LiveSource<T>): Promise<Snapshot> {
+    const { key } = source;
+    const { body, refreshAt } = this.entries.get(key) ?? (await this.load(source));
+    const mayStart = !this.refreshes.has(key) && this.refreshes.size < MAX_REFRESHES;
+    if (mayStart && Date.now() >= refreshAt && source.isWorthTrying()) {
+      const refresh = new Refresh();
+      const done = this.refresh(source, refresh).finally(() => {
+        this.refreshes.delete(key);
+        refresh.changed();
+      });
+      this.refreshes.set(key, { refresh, done });
+    }
+    return { body, nextChange: this.refreshes.get(key)?.refresh.nextChange ?? null };
+  }
+
+  /** What there is now, with no refresh. */
+  async peek<T>(source: LiveSource<T>): Promise<T | null> {
+    const { body } = this.entries.get(source.key) ?? (await this.load(source));
+    return body && (JSON.parse(body.identity.toString()) as T);
+  }
+
+  private load<T>(source: LiveSource<T>): Promise<Entry> {
+    const read = async () => {
+      const stored = await this.readStored(source);
+      return this.keep(source.key, stored?.value ?? (await source.fallback()), stored?.refreshAt);
+    };
+    const loading =
+      this.loads.get(source.key) ?? read().finally(() => this.loads.delete(source.key));
+    this.loads.set(source.key, loading);
+    return loading;
+  }
+
+  private keep(key: string, value: unknown, refreshAt = 0): Entry {
+    const entry = { body: value === null ? null : encodeJson(value), refreshAt };
+    this.entries.set(key, entry);
+    return entry;
+  }
+
+  private async readStored<T>({ key, schema }: LiveSource<T>) {
+    try {
+      const row = await this.database.get(key);
+      if (!row) {
+        return null;
+      }
+      const stored = z.object({ value: schema, isComplete: z.boolean() }).parse(row.value);
+      const refreshAt = row.fetchedAt.getTime() + (stored.isComplete ? FRESH_MS : RETRY_MS);
+      return { value: stored.value as T, isComplete: stored.isComplete, refreshAt };
+    } catch (error) {
+      this.logger.warn(`The stored ${key} can't be read: ${messageOf(error).slice(0, 200)}`);
+      return null;
+    }
+  }
+
+  private async refresh<T>(source: LiveSource<T>, refresh: Refresh): Promise<void> {
+    const { key } = source;
+    try {
+      // Another instance may have done the work since this one last looked.
+      const stored = await this.readStored(source);
+      if (stored && stored.refreshAt > Date.now()) {
+        this.keep(key, stored.value, stored.refreshAt);
+        return;
+      }
+      const { value, faults } = await source.build(stored?.value, partial => {
+        if (!stored) {
+          this.keep(key, partial);
+          refresh.changed();
+        }
+      });
+      const isComplete = faults.length === 0;
+      const counts = source.measure(value);
+      const before = stored ? source.measure(stored.value) : [];
+      const addsNothing = counts[0] === 0 || isDeepStrictEqual(value, await source.fallback());
+      if (!isComplete && (stored?.isComplete || addsNothing)) {
+        throw new Error(faults.join('; '));
+      }
+      if (before.some((count, at) => (counts[at] ?? 0) < count * KEPT_SHARE)) {
+        throw new Error(`it came back thin (${counts} after ${before})`);
+      }
+      if (!isComplete) {
+        this.logger.warn(`${key} is incomplete: ${faults.join('; ')}`);
+      }
+      await this.database.set(key, { value, isComplete });
+      this.keep(key, value, Date.now() + (isComplete ? FRESH_MS : RETRY_MS));
+    } catch (error) {
+      this.logger.warn(`${key} was not refreshed: ${messageOf(error)}`);
+      const body = this.entries.get(key)?.body ?? null;
+      this.entries.set(key, { body, refreshAt: Date.now() + (body ? RETRY_MS : RETRY_EMPTY_MS) });
+    }
+  }
+}
