@@ -1,9 +1,12 @@
 import { Module, type DynamicModule } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
 import { CitiesModule } from './cities/cities.module';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
+import { MapModule } from './map/map.module';
 import { PlacesModule } from './places/places.module';
+import { RouteModule } from './route/route.module';
 import type { Settings } from './settings/settings';
 import { SettingsModule } from './settings/settings.module';
 
@@ -13,6 +16,9 @@ import { SettingsModule } from './settings/settings.module';
     DatabaseModule,
     HttpModule,
     HealthModule,
+    AuthModule,
+    MapModule,
+    RouteModule,
     CitiesModule,
     PlacesModule,
   ],

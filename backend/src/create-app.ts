@@ -1,6 +1,6 @@
 import 'reflect-metadata';
 import path from 'node:path';
-import type { LogLevel } from '@nestjs/common';
+import { ConsoleLogger, type LogLevel } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
@@ -39,7 +39,7 @@ export async function createApp(
     abortOnError: false,
     bodyParser: false,
   });
-  app.useLogger(logLevels);
+  app.useLogger(new ConsoleLogger({ logLevels, colors: process.stdout.isTTY === true }));
   app.set('trust proxy', settings.trustedProxies);
   app.use(securityHeaders, limitPerMinute(settings.requestsPerMinute, 'requests'), compression());
   app.useBodyParser('json', { limit: MAX_BODY_BYTES });

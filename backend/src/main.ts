@@ -1,14 +1,24 @@
 #!/usr/bin/env node
 import { StartupError } from './common/startup-error';
-import { createApp } from './create-app';
 import { loadSettings } from './settings/settings';
 
+const USAGE = `Usage: city-walking-day-planner                                serves the API and the preview
+       city-walking-day-planner router:build FILE.osm.pbf...   builds the walking graph
+Settings come from the environment or .env; see .env.example.`;
+
+const [command, ...args] = process.argv.slice(2);
+
 try {
-  const settings = loadSettings();
-  const app = await createApp(settings);
-  app.enableShutdownHooks();
-  await app.listen(settings.port, settings.host);
-  console.log(`Ready at ${await app.getUrl()}`);
+  if (command === undefined) {
+    const settings = loadSettings();
+    await (await import('./cli/serve')).serve(settings);
+  } else if (command === 'router:build') {
+    (await import('./cli/router-build')).routerBuild(loadSettings(), args);
+  } else if (command === '--help' || command === '-h') {
+    console.log(USAGE);
+  } else {
+    throw new StartupError(`Unknown command "${command}"\n${USAGE}`);
+  }
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);

@@ -1,0 +1,62 @@
+import { ConflictException, Injectable, UnauthorizedException } from '@nestjs/common';
+import type { Credentials, UserAccount } from '@walkday/core';
+import bcrypt from 'bcrypt';
+import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { Database } from '../database/database';
+import { accounts } from '../database/schema';
+
+const BCRYPT_COST = 12;
+
+/** Checked when an email is unknown, so that the refusal takes as long as a wrong password's. */
+const DECOY_HASH = bcrypt.genSaltSync(BCRYPT_COST) + '.'.repeat(31);
+
+const toUser = ({ uid, email, createdAt }: typeof accounts.$inferSelect): UserAccount => ({
+  uid,
+  email,
+  createdAt: createdAt.toISOString(),
+});
+
+@Injectable()
+export class AccountsService {
+  // Hashing takes a worker thread for a quarter of a second, and routes and files need them too.
+  private readonly inTurn = pLimit(2);
+
+  constructor(private readonly database: Database) {}
+
+  async register({ email, password }: Credentials): Promise<UserAccount> {
+    const passwordHash = await this.inTurn(() => bcrypt.hash(password, BCRYPT_COST));
+    // The unique index decides between racing sign-ups.
+    const [account] = await this.database.orm
+      .insert(accounts)
+      .values({ email, passwordHash })
+      .onConflictDoNothing()
+      .returning();
+    if (!account) {
+      throw new ConflictException('There is already an account with that email address');
+    }
+    return toUser(account);
+  }
+
+  async signIn({ email, password }: Credentials): Promise<UserAccount> {
+    const [account] = await this.database.orm
+      .select()
+      .from(accounts)
+      .where(eq(accounts.email, email));
+    const hash = account?.passwordHash ?? DECOY_HASH;
+    const matches = await this.inTurn(() => bcrypt.compare(password, hash));
+    if (!account || !matches) {
+      throw new UnauthorizedException('The email address or the password is wrong');
+    }
+    return toUser(account);
+  }
+
+  async find(uid: string): Promise<UserAccount | null> {
+    const [account] = await this.database.orm.select().from(accounts).where(eq(accounts.uid, uid));
+    return account ? toUser(account) : null;
+  }
+
+  async remove(uid: string): Promise<void> {
+    await this.database.orm.delete(accounts).where(eq(accounts.uid, uid));
+  }
+}

@@ -1,0 +1,47 @@
+import type { Actor } from '@valhallajs/valhallajs';
+import pLimit from 'p-limit';
+import { actorConfig } from './actor-config';
+import { currentGraph } from './graph-store';
+import { UnroutableError, type Valhalla, type ValhallaAction } from './valhalla';
+
+const METHODS = { route: 'route', sources_to_targets: 'matrix', locate: 'locate' } as const;
+
+/** Valhalla in this process, on the newest graph under DATA_DIR. */
+export class EmbeddedValhalla implements Valhalla {
+  private loaded?: { graph: string; actor: Promise<Actor> };
+
+  // Valhalla shares Node's four worker threads with hashing and compression. Matrices are slow, so
+  // they queue apart and never hold up a walker's re-route. A full queue is a few seconds of work.
+  private readonly matrices = { run: pLimit(2), maxWaiting: 32 };
+  private readonly routes = { run: pLimit(2), maxWaiting: 256 };
+
+  constructor(private readonly dataDir: string) {}
+
+  async ask(action: ValhallaAction, query: object): Promise<unknown> {
+    const actor = await this.actor();
+    const queue = action === 'sources_to_targets' ? this.matrices : this.routes;
+    if (!actor || queue.run.pendingCount >= queue.maxWaiting) {
+      return null;
+    }
+    try {
+      return await queue.run(() => actor[METHODS[action]](query));
+    } catch (error) {
+      throw (error as { httpCode?: number }).httpCode === 400 ? new UnroutableError() : error;
+    }
+  }
+
+  private actor(): Promise<Actor> | null {
+    const graph = currentGraph(this.dataDir);
+    if (!graph) {
+      return null;
+    }
+    if (this.loaded?.graph !== graph) {
+      // An optional package: it has no build for some platforms.
+      const actor = import('@valhallajs/valhallajs').then(
+        valhalla => new valhalla.Actor(actorConfig(graph)),
+      );
+      this.loaded = { graph, actor };
+    }
+    return this.loaded.actor;
+  }
+}
