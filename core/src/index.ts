@@ -1,3 +1,4 @@
+export * from './chance';
 export * from './cities';
 export * from './geo';
 export * from './hours';

@@ -45,6 +45,7 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const [actionsSize, onActionsLayout] = useLayoutSize();
+  const footerHeight = (actions ? (actionsSize?.height ?? 0) : spacing.xl) + insets.bottom;
   const mounted = useRef(false);
 
   useEffect(() => {
@@ -82,17 +83,14 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
       // The library also reports the slide that follows an unmount, when another sheet may be open.
       onDismiss={() => mounted.current && onClose()}>
       <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{
-            paddingBottom: (actions ? (actionsSize?.height ?? 0) : spacing.xl) + insets.bottom,
-          }}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           {!bare && (
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>
           )}
           <View style={!bare && styles.content}>{children}</View>
+          <View style={{ height: footerHeight }} />
         </BottomSheetScrollView>
         <IconButton
           icon="close"
@@ -129,7 +127,7 @@ const styles = StyleSheet.create({
     paddingRight: 60,
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  close: { position: 'absolute', top: spacing.lg, right: spacing.md },
+  close: { position: 'absolute', top: spacing.lg, right: spacing.md, backgroundColor: colors.page },
   closeOverPicture: { top: spacing.xl, right: spacing.xl },
   actions: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
 });
