@@ -1,2 +1,3 @@
-// React Native provides it, but its types don't declare it.
+// React Native provides these, but its types don't declare them.
 declare const performance: { now(): number };
+declare function btoa(binary: string): string;

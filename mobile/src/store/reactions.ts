@@ -1,4 +1,9 @@
+import { cacheTripContent, evictOldCityPhotos } from './cities/cacheReactions';
 import type { Listen } from './types';
 
 /** What one feature does when another acts, such as fetching photos when a trip is saved. */
-export const REACTIONS: ((listen: Listen) => void)[] = [];
+export const REACTIONS: ((listen: Listen) => void)[] = [
+  // Caches
+  cacheTripContent,
+  evictOldCityPhotos,
+];

@@ -3,6 +3,7 @@ import { citiesSlice } from './cities/citiesSlice';
 import { decksSlice } from './decks/decksSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { launchedReducer, localDataDeleted } from './lifecycle';
+import { storiesSlice } from './stories/storiesSlice';
 import { tripsSlice } from './trips/tripsSlice';
 
 const slices = combineSlices(
@@ -10,6 +11,7 @@ const slices = combineSlices(
   citiesSlice,
   decksSlice,
   entitlementSlice,
+  storiesSlice,
   tripsSlice,
 );
 

@@ -1,19 +1,33 @@
 import type { Place } from '@walkday/core';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, useMemo, useState } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Photo } from '../../device/Photo';
+import { useCachedPhoto } from '../../hooks/useCachedPhoto';
+import { colors } from '../../theme';
 import { Drawing } from '../Drawing';
+import { blurhashUri } from './blurhashUri';
 
 interface PlacePictureProps {
-  place: Pick<Place, 'id' | 'cityId' | 'kind' | 'photoUrl' | 'blurhash'>;
+  place: Pick<Place, 'id' | 'cityId' | 'title' | 'kind' | 'photoUrl' | 'blurhash'>;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A place's photo, its blurhash while that loads, or its drawing when there is none to show. */
-export function PlacePicture({ place, style }: PlacePictureProps) {
+export const PlacePicture = memo(function PlacePictureView({ place, style }: PlacePictureProps) {
+  const cached = useCachedPhoto(place.cityId, place.photoUrl);
+  const [undecodable, setUndecodable] = useState<string>();
+  const uri = cached && cached === undecodable ? null : cached;
+  const blur = useMemo(() => blurhashUri(place.blurhash), [place.blurhash]);
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Drawing kind={place.kind} seed={place.id} />
+      {blur && uri !== null ? (
+        <Image source={{ uri: blur }} resizeMode="stretch" style={StyleSheet.absoluteFill} />
+      ) : (
+        !uri && <Drawing kind={place.kind} seed={place.id} title={place.title} />
+      )}
+      {uri ? <Photo uri={uri} onError={() => setUndecodable(uri)} /> : null}
     </View>
   );
-}
+});
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
+const styles = StyleSheet.create({ frame: { overflow: 'hidden', backgroundColor: colors.sunken } });

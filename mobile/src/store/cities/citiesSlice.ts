@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { findBuiltInCity, type City } from '@walkday/core';
 import { storedRecordsLoaded } from '../lifecycle';
 import type { RootState } from '../types';
@@ -27,3 +27,12 @@ export const { cityOpened } = citiesSlice.actions;
 
 export const selectCity = (state: RootState, cityId: string): City | undefined =>
   state.cities.opened[cityId] ?? findBuiltInCity(cityId);
+
+/** The cities that the traveller has opened, latest first. */
+export const selectRecentCities = createSelector(
+  (state: RootState) => state.cities.opened,
+  opened =>
+    Object.values(opened).sort(
+      (a, b) => Date.parse(b.lastOpened ?? '') - Date.parse(a.lastOpened ?? ''),
+    ),
+);

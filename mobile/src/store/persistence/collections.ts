@@ -1,4 +1,4 @@
-import { citySchema, entitlementSchema, tripSchema } from '@walkday/core';
+import { citySchema, entitlementSchema, storySchema, tripSchema } from '@walkday/core';
 import type { z } from 'zod';
 import { deckSchema } from '../decks/deck';
 
@@ -23,6 +23,7 @@ export const COLLECTIONS = {
     onDemand: true,
     keeps: deck => deck.source === 'backend',
   }),
+  story: collection({ version: 1, schema: storySchema, onDemand: true }),
   trip: collection({ version: 1, schema: tripSchema, keeps: trip => trip.state !== 'draft' }),
   entitlement: collection({ version: 1, schema: entitlementSchema }),
 };

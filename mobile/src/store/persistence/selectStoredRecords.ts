@@ -5,6 +5,7 @@ import type { StoredRecords } from './collections';
 export const selectStoredRecords = (state: RootState): StoredRecords => ({
   city: state.cities.opened,
   deck: state.decks.byCity,
+  story: state.stories,
   trip: state.trips,
   entitlement: state.entitlement,
 });

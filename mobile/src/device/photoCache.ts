@@ -1,0 +1,40 @@
+import { removeStoredPhotos, storePhoto } from './placePhotoFiles';
+
+interface CachedPhoto {
+  loading: Promise<string | null>;
+  uri?: string;
+}
+
+const byCity = new Map<string, Map<string, CachedPhoto>>();
+
+/** The photo's local uri, if this run of the app has already found it. */
+export const peekPhoto = (cityId: string, url: string): string | undefined =>
+  byCity.get(cityId)?.get(url)?.uri;
+
+/** The local uri of a photo, kept in its city's folder. Null when it can't be had just now. */
+export function cachePhoto(cityId: string, url: string): Promise<string | null> {
+  const photos = byCity.get(cityId) ?? new Map<string, CachedPhoto>();
+  byCity.set(cityId, photos);
+  const photo: CachedPhoto = photos.get(url) ?? {
+    loading: storePhoto(cityId, url).then(
+      uri => (photo.uri = uri),
+      () => {
+        // No signal is the usual cause. The drawing shows instead, and the next look tries again.
+        photos.delete(url);
+        return null;
+      },
+    ),
+  };
+  photos.set(url, photo);
+  return photo.loading;
+}
+
+export function evictCityPhotos(cityId: string): Promise<void> {
+  byCity.delete(cityId);
+  return removeStoredPhotos(cityId);
+}
+
+export function evictAllPhotos(): Promise<void> {
+  byCity.clear();
+  return removeStoredPhotos();
+}

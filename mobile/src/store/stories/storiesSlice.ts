@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Place, Story } from '@walkday/core';
+import { fetchStory } from '../../api/cities';
+import type { AppThunk } from '../types';
+
+const initialState: Record<string, Story> = {};
+
+export const storiesSlice = createSlice({
+  name: 'stories',
+  initialState,
+  reducers: {
+    storyArrived(state, { payload: story }: PayloadAction<Story>) {
+      state[story.placeId] = story;
+    },
+  },
+});
+
+const { storyArrived } = storiesSlice.actions;
+
+/** Finds a place's encyclopedia story on the device, or else fetches and keeps it. */
+export const loadStory =
+  (place: Place): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { storage }) => {
+    if (getState().stories[place.id]) {
+      return;
+    }
+    const story = (await storage.read('story', place.id)) ?? (await fetchStory(place.id)).data;
+    // The backend repeats the place's own words when it can't reach the encyclopedia. Keeping those
+    // would stop the real story from ever being asked for.
+    if (story && story.summary !== place.summary) {
+      dispatch(storyArrived(story));
+    }
+  };
