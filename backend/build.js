@@ -12,5 +12,5 @@ await build({
   input: { main: 'src/main.ts' },
   platform: 'node',
   external: id => installed.some(name => id === name || id.startsWith(`${name}/`)),
-  output: { dir: 'dist', cleanDir: true, keepNames: true },
+  output: { dir: process.argv[2] ?? 'dist', cleanDir: true, keepNames: true },
 });

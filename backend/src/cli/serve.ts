@@ -20,7 +20,10 @@ function stopOnSignal(app: NestExpressApplication): void {
     }
     stopping = true;
     setInterval(() => server.closeIdleConnections(), 50);
-    setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    setTimeout(() => {
+      console.warn('Stopped with work still under way');
+      process.exit(0);
+    }, SHUTDOWN_GRACE_MS);
     await app.close();
     process.exit(0);
   };

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { StartupError } from '../common/startup-error';
 
@@ -24,6 +24,11 @@ export function lockDataDir(dataDir: string): () => void {
     }
     unlock();
   }
-  writeFileSync(file, String(process.pid), { flag: 'wx' });
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    writeFileSync(file, String(process.pid), { flag: 'wx' });
+  } catch (error) {
+    throw new StartupError(`Cannot use DATA_DIR: ${(error as Error).message}`);
+  }
   return unlock;
 }

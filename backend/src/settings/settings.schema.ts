@@ -14,7 +14,8 @@ const baseUrl = webUrl.transform(url => url.replace(/\/+$/, ''));
 const isProxyRange = (entry: string) =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(entry) ||
   isIP(entry) !== 0 ||
-  z.union([z.cidrv4(), z.cidrv6()]).safeParse(entry).success;
+  // To trust every address would let any client choose its own rate-limit key.
+  (z.union([z.cidrv4(), z.cidrv6()]).safeParse(entry).success && !entry.endsWith('/0'));
 
 function isLocalDatabase(url: string): boolean {
   const { hostname, searchParams } = new URL(url);

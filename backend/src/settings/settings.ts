@@ -41,6 +41,7 @@ export function parseSettings(environment: Environment): Settings {
 
 /** Reads the environment, over the `.env` file of the working folder. */
 export function loadSettings(): Settings {
-  const file = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
+  // TextDecoder drops the byte-order mark that some editors write.
+  const file = existsSync('.env') ? parseEnv(new TextDecoder().decode(readFileSync('.env'))) : {};
   return parseSettings({ ...file, ...process.env });
 }
