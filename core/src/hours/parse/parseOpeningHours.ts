@@ -1,33 +1,42 @@
 import type { OpeningRule } from '../../model/place';
+import { readClauses } from './clauses';
+import { isClosedUntilFurtherNotice } from './closure';
+import { UncertainHours } from './model';
+import { readPhrases } from './phrases';
+import { rulesFrom } from './rules';
+import { buildSchedule } from './schedule';
+import { readStatements } from './statements';
+import { keepOwnHours } from './subjects';
+import { normalise, tokenize } from './tokenize';
+
+/** Twice the longest real text seen. Anything longer is prose, and its hours are unknown. */
+export const MAX_HOURS_TEXT_LENGTH = 600;
 
 export interface ParsedHours {
   /** Empty when the hours can't be read with certainty. */
   rules: OpeningRule[];
   closedUntilFurtherNotice: boolean;
+  /** Why a text gave no rules, for whoever extends the reader. */
+  doubt?: string;
 }
 
-const DAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
-const PART = /^(Daily|(?:(?:Su|Mo|Tu|We|Th|Fr|Sa)[,-]?)+) ((?:\d\d:\d\d-\d\d:\d\d(?:, )?)+)$/;
-
-function weekdaysOf(days: string): number[] {
-  return days.split(',').flatMap(range => {
-    const [from = 0, to = from] = range.split('-').map(day => DAYS.indexOf(day));
-    return Array.from({ length: ((to - from + 7) % 7) + 1 }, (_, step) => (from + step) % 7);
-  });
-}
-
+/** Reads opening hours as people write them in English. Wrong hours are worse than none. */
 export function parseOpeningHours(text: string): ParsedHours {
-  const rules: OpeningRule[] = [];
-  for (const part of text.replace('24 hours daily', 'Daily 00:00-24:00').split('; ')) {
-    const [, days, spans] = PART.exec(part) ?? [];
-    if (!days || !spans) {
-      return { rules: [], closedUntilFurtherNotice: false };
-    }
-    for (const weekday of weekdaysOf(days.replace('Daily', 'Su-Sa'))) {
-      for (const span of spans.split(', ')) {
-        rules.push({ weekday, open: span.slice(0, 5), close: span.slice(6) });
-      }
-    }
+  if (text.length > MAX_HOURS_TEXT_LENGTH) {
+    return { rules: [], closedUntilFurtherNotice: false, doubt: 'the text is too long' };
   }
-  return { rules, closedUntilFurtherNotice: false };
+  const plainText = normalise(text);
+  if (isClosedUntilFurtherNotice(plainText)) {
+    return { rules: [], closedUntilFurtherNotice: true };
+  }
+  try {
+    const phrases = readPhrases(keepOwnHours(tokenize(plainText)));
+    const rules = rulesFrom(buildSchedule(readStatements(readClauses(phrases))));
+    return { rules, closedUntilFurtherNotice: false };
+  } catch (error) {
+    if (error instanceof UncertainHours) {
+      return { rules: [], closedUntilFurtherNotice: false, doubt: error.message };
+    }
+    throw error;
+  }
 }

@@ -1,0 +1,74 @@
+import { WEEKDAY } from './dates';
+import type { Subject } from './model';
+
+// Only these words are understood. Any other word beside a day or a time makes the hours unknown.
+
+const anyOf = (...lines: string[]) => `(?:${lines.join('|')})(?![a-z])`;
+
+/** Words that change nothing. */
+export const FILLER = anyOf(
+  'open(?:s|ed|ings?)?|hours|times|from|on|in|at|the|and|is|are|for|to|during|between|of|every',
+  'visit(?:s|ing|ors)?|individuals|public|available|regular|normal|late(?! [a-z])|evenings?(?= open)',
+  'next day|seasonally(?= from)',
+  'only(?=[ :,]*\\d)|(?:also|plus)(?=[^,;(]*\\d)',
+);
+
+export const ALL_YEAR = anyOf('all year(?:[ -]round)?|year[ -]round|throughout the year');
+
+export const DAILY = anyOf('daily|every ?day|each day|all week|(?:7|seven) days(?: a week)?|7/7');
+
+export const ALL_DAY = anyOf(
+  '24 ?(?:hours?|hrs?|h)(?: a day|/day)?|24[/x]7|24/24|always (?:open|visible|accessible)',
+  '(?:at )?(?:all times|all hours|any ?time)|(?:a)?round the clock|open always',
+);
+
+const HOLIDAY_KIND =
+  '(?:(?:all|most|some|certain|major|public|bank|national|federal|legal|state) )*';
+const NTH = '(?:first|second|third|fourth|last|1st|2nd|3rd|4th)';
+
+/** Days that come round yearly or monthly, and so leave the weekly hours standing. */
+export const OCCASIONAL_DAYS = anyOf(
+  `(?:m|mon|monday) holidays|${HOLIDAY_KIND}(?:holidays?|hols)(?: mondays?)?|ph`,
+  "(?:christmas|xmas|new year(?:'?s)?)(?: (?:day|eve))?(?: (?:and|&) (?:day|eve))?",
+  'easter(?: (?:sunday|monday|day))?|good friday|thanksgiving(?: day)?',
+  "(?:boxing|may|labou?r|memorial|independence|veterans|columbus|patriots'?) day",
+  `${NTH}(?:(?:, | and | & )${NTH})* ${WEEKDAY}(?: (?:of|in))?(?: (?:the|each|every) month| month)?`,
+);
+
+export const CLOSED = anyOf('closed|shut|not open');
+export const EXCEPT = anyOf('except(?:ing)?|excluding|exc|apart from|but not');
+export const UNTIL = anyOf("until|till?|'til|clos(?:es?|ing)(?: time)?|extended (?:to|until)");
+
+export const LAST_ENTRY = anyOf(
+  '(?:last|final) (?:entry|entries|entrance|admissions?|admittance|tickets?|orders)(?: until| by)?',
+  '(?:ticket (?:office|desk|sales)|office|admissions?|entry|entrance):? (?:closes?|ends?|until|till)',
+);
+
+export const SUBJECTS: Record<Subject, string> = {
+  building: anyOf(
+    'museum|house|galler(?:y|ies)|exhibitions?|palace|castle|tower|church|cathedral|chapel|abbey',
+    'temple|shrine|hall|library|building|interior|crypt|dome|observatory|glasshouses?|market',
+  ),
+  grounds: anyOf(
+    '(?:winter )?gardens?|grounds|park|exterior|outside|campus|site|gates|bridge|trails?|beach',
+  ),
+  desk: anyOf("(?:visitors?'?|heritage|information) cent(?:re|er)|box office|(?:guided )?tours?"),
+  aside: anyOf(
+    'mass(?:es)?|services?|worship|evensong|(?:gift )?shop|store|cafe|restaurant|bar|tea ?room',
+    'office|groups?|calls|parking|by (?:prior )?(?:appointment|appt|arrangement|reservation)(?: only)?',
+  ),
+};
+
+/** Words that put the hours in doubt, wherever they stand. */
+export const DOUBT = anyOf(
+  'var(?:y|ies|ying|iable)|summer|winter|spring|autumn|fall|season(?:s|al|ally)?|ramadan|weather',
+  'dawn|dusk|sunrise|sunset|dark|longer|shorter|extended|reduced|limited|irregular|sometimes|lunch',
+  'only|not|no (?:entry|access|admission|visits)',
+);
+
+/** A phrase with one of these words and no time or closure is about something else. */
+export const REMARK = anyOf(
+  'free|book(?:ing|ings)?|reservations?|call|phone|check|website|recommended|details',
+);
+
+export const NAMED_SEASON = '(?:summer|winter|spring|autumn|fall|(?:high|low|peak|off)[ -]season)';
