@@ -1,6 +1,7 @@
 export * from './chance';
 export * from './cities';
 export * from './geo';
+export * from './guidance';
 export * from './hours';
 export * from './model';
 export * from './planner';

@@ -23,6 +23,13 @@ jest.mock(
 
 // Location, compass and map
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-geolocation-service', () => require('./fakeGeolocation').geolocation);
+jest.mock('@maplibre/maplibre-react-native', () => require('./fakeMapLibre'));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+beforeEach(() => require('./fakeGeolocation').resetGeolocation());
 
 // Picker, capture and sharing
 

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { useRoutingRetries } from '../hooks/useRoutingRetries';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { launch } from '../store/launch';
 import { colors } from '../theme';
@@ -14,6 +15,7 @@ export function LaunchedApp({ initialState }: { initialState?: InitialState }) {
   const dispatch = useAppDispatch();
   const launched = useAppSelector(state => state.launched);
   const { showBoundary } = useErrorBoundary();
+  useRoutingRetries();
 
   useEffect(() => {
     if (!launched) {

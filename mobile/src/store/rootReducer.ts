@@ -3,6 +3,9 @@ import { citiesSlice } from './cities/citiesSlice';
 import { decksSlice } from './decks/decksSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { launchedReducer, localDataDeleted } from './lifecycle';
+import { locationSlice } from './location/locationSlice';
+import { mapSlice } from './map/mapSlice';
+import { routingSlice } from './routing/routingSlice';
 import { storiesSlice } from './stories/storiesSlice';
 import { tripsSlice } from './trips/tripsSlice';
 
@@ -11,6 +14,9 @@ const slices = combineSlices(
   citiesSlice,
   decksSlice,
   entitlementSlice,
+  locationSlice,
+  mapSlice,
+  routingSlice,
   storiesSlice,
   tripsSlice,
 );

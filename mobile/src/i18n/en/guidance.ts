@@ -1,1 +1,5 @@
-export const guidance = {} as const;
+export const guidance = {
+  map: {
+    credits: { mapbox: '© Mapbox', openStreetMap: '© OpenStreetMap', improve: 'Improve this map' },
+  },
+} as const;

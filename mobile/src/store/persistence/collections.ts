@@ -1,5 +1,6 @@
 import { citySchema, entitlementSchema, storySchema, tripSchema } from '@walkday/core';
 import type { z } from 'zod';
+import { baseMapSchema } from '../../api/map';
 import { deckSchema } from '../decks/deck';
 
 export interface Collection<T> {
@@ -16,6 +17,7 @@ const collection = <T>(definition: Collection<T>) => definition;
 
 /** Everything the app stores. A record's key is `<collection>/<id>`. */
 export const COLLECTIONS = {
+  baseMap: collection({ version: 1, schema: baseMapSchema }),
   city: collection({ version: 1, schema: citySchema }),
   deck: collection({
     version: 1,

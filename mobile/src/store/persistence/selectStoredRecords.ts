@@ -3,6 +3,7 @@ import type { StoredRecords } from './collections';
 
 /** Where each collection lives in the state. A record is written when its reference changes. */
 export const selectStoredRecords = (state: RootState): StoredRecords => ({
+  baseMap: state.map.stored,
   city: state.cities.opened,
   deck: state.decks.byCity,
   story: state.stories,

@@ -1,0 +1,3 @@
+export * from './fix';
+export * from './progress';
+export * from './unrouted';

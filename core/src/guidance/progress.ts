@@ -1,0 +1,87 @@
+import { estimateMeters, minutesToWalk } from '../geo/estimate';
+import { FREE_GUIDED_STOPS } from '../model/entitlement';
+import type { Place } from '../model/place';
+import { toTimestamp, type Instant, type LatLon } from '../model/primitives';
+import type { Stop, Trip } from '../model/trip';
+import { isNearAny } from '../planner/defaults';
+import { MINUTE_MS } from '../time/calendar';
+import { legsAhead, placeInTrip, stopsBehind, type TripContext } from '../trip/agenda';
+import { retimeFromHere } from '../trip/underWay';
+
+export interface NumberedStop {
+  stop: Stop;
+  place: Place;
+  /** The number on its pin, from 1. */
+  number: number;
+}
+
+/** The trip's places in walking order. A break is none of them. */
+export function numberedStops(trip: Trip): NumberedStop[] {
+  const stops: NumberedStop[] = [];
+  for (const stop of trip.stops) {
+    const place = placeInTrip(trip, stop.placeId);
+    if (place) {
+      stops.push({ stop, place, number: stops.length + 1 });
+    }
+  }
+  return stops;
+}
+
+/** The places still to reach, the next one first. */
+export function stopsToReach(trip: Trip): NumberedStop[] {
+  const ahead = trip.stops.slice(stopsBehind(trip));
+  return numberedStops(trip).filter(({ stop }) => ahead.includes(stop));
+}
+
+export const isGuidanceLocked = (trip: Trip, isSubscriber: boolean): boolean =>
+  !isSubscriber && trip.guidedStopsUsed >= FREE_GUIDED_STOPS && stopsToReach(trip).length > 0;
+
+function settleNextStop(trip: Trip, placeId: string, outcome: Partial<Stop>): Trip {
+  const next = stopsToReach(trip)[0]?.stop;
+  if (trip.state !== 'active' || next?.placeId !== placeId) {
+    return trip;
+  }
+  return {
+    ...trip,
+    stops: trip.stops.map(stop => (stop === next ? { ...stop, ...outcome } : stop)),
+    guidedStopsUsed: trip.guidedStopsUsed + 1,
+  };
+}
+
+/** Does nothing unless `placeId` is the next stop, so a tap that races a fix settles one stop. */
+export const arriveAtStop = (trip: Trip, placeId: string, now: Instant): Trip =>
+  settleNextStop(trip, placeId, { arrivedAt: toTimestamp(now) });
+
+export const skipStop = (trip: Trip, placeId: string): Trip =>
+  settleNextStop(trip, placeId, { skipped: true });
+
+/** Go: the trip is under way, and starts from here and now. */
+export function setOut(trip: Trip, position: LatLon | null, context: TripContext): Trip {
+  return {
+    ...retimeFromHere(trip, position, context),
+    state: 'active',
+    startedAt: trip.startedAt ?? toTimestamp(context.now),
+  };
+}
+
+/**
+ * Go on a trip that is already under way. It is timed from `position` without storing it: the next
+ * leg keeps its start and its line, and its clock moves by the walking that is already done.
+ */
+export function carryOn(trip: Trip, position: LatLon | null, context: TripContext): Trip {
+  const leg = legsAhead(trip)[0];
+  if (!leg) {
+    return trip;
+  }
+  const minutesFrom = (point: LatLon) => minutesToWalk(estimateMeters(point, leg.to));
+  const isInTown = position !== null && isNearAny(position, [leg.from, leg.to]);
+  const minutesFurther = isInTown ? minutesFrom(position) - minutesFrom(leg.from) : 0;
+  const now = context.now + minutesFurther * MINUTE_MS;
+  return retimeFromHere(trip, leg.from, { ...context, now });
+}
+
+/** End day. The spot that the rest was last re-planned from has no more use, so it is forgotten. */
+export const completeTrip = (trip: Trip, now: Instant): Trip =>
+  trip.state === 'completed'
+    ? trip
+    : { ...trip, state: 'completed', resumed: null, endedAt: toTimestamp(now) };
