@@ -16,6 +16,19 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 
 // Files and the keychain
+jest.mock('react-native-keychain', () => {
+  const entries = new Map();
+  return {
+    entries,
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+    getGenericPassword: jest.fn(async ({ service }) => entries.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, { service }) => {
+      entries.set(service, { username, password, service, storage: 'keychain' });
+      return { service, storage: 'keychain' };
+    }),
+    resetGenericPassword: jest.fn(async ({ service }) => entries.delete(service)),
+  };
+});
 jest.mock(
   'react-native-file-access',
   () => require('react-native-file-access/jest/mock').mockRnfaModule,
@@ -35,5 +48,6 @@ beforeEach(() => require('./fakeGeolocation').resetGeolocation());
 
 beforeEach(async () => {
   await require('../src/device/keyValueStore').keyValueStore.clear();
+  require('react-native-keychain').entries.clear();
   require('./fakeBackend').disconnectBackend();
 });

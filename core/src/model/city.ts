@@ -22,3 +22,7 @@ export const citySchema = cityPositionSchema.extend({
   ...photoFields,
 });
 export type City = z.infer<typeof citySchema>;
+
+/** The built-in cities' cover photos, by city id. */
+export const coversSchema = z.record(z.string(), z.object(photoFields));
+export type Covers = z.infer<typeof coversSchema>;

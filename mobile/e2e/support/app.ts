@@ -16,10 +16,15 @@ export const text = (page: Page, content: string | RegExp) =>
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** From the Cities tab. */
-export const openCity = (page: Page, name: string) =>
-  button(page, new RegExp(`^${name}, `))
-    .first()
-    .click();
+export async function openCity(page: Page, name: string) {
+  const city = button(page, new RegExp(`^${name}, `)).first();
+  const search = page.getByRole('searchbox');
+  await search.waitFor();
+  if (!(await city.isVisible())) {
+    await search.fill(name);
+  }
+  await city.click();
+}
 
 /** Cuts the app off from the backend while the page itself can still be reloaded. */
 export const goOffline = (page: Page) =>

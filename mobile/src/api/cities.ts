@@ -1,4 +1,4 @@
-import { citySchema, placeSchema, storySchema } from '@walkday/core';
+import { citySchema, coversSchema, placeSchema, storySchema } from '@walkday/core';
 import { z } from 'zod';
 import { request } from './client';
 
@@ -13,3 +13,6 @@ export const fetchPlaces = (cityId: string, signal: AbortSignal) =>
 
 export const fetchStory = (placeId: string) =>
   request(storySchema, { url: `/places/${encodeURIComponent(placeId)}/story` });
+
+export const fetchCovers = (signal: AbortSignal) =>
+  request(coversSchema, { url: '/cities/covers', signal });

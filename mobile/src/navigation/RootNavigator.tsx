@@ -7,7 +7,9 @@ import { NavigationScreen } from '../screens/guidance/NavigationScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { DayPlanScreen } from '../screens/plan/DayPlanScreen';
 import { RecapScreen } from '../screens/recap/RecapScreen';
+import { AttributionsScreen } from '../screens/settings/AttributionsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SignInScreen } from '../screens/settings/SignInScreen';
 import { ShortlistScreen } from '../screens/shortlist/ShortlistScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { WalksScreen } from '../screens/walks/WalksScreen';
@@ -39,6 +41,8 @@ export function RootNavigator() {
       <Stack.Screen name="DayPlan" component={DayPlanScreen} />
       <Stack.Screen name="Navigation" component={NavigationScreen} />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Attributions" component={AttributionsScreen} />
       {/* Not a native modal, which would hide toasts behind it. */}
       <Stack.Screen
         name="Paywall"

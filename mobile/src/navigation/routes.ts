@@ -15,6 +15,8 @@ export type RootRoutes = {
   Navigation: { tripId: string };
   Recap: { tripId: string };
   Paywall: { reason: PaywallReason };
+  SignIn: undefined;
+  Attributions: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

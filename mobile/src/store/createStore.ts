@@ -1,5 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { t } from '../i18n';
+import { receiptIssued } from './entitlement/entitlementSlice';
+import { LocalBilling } from './entitlement/LocalBilling';
 import { notifyError } from './notify';
 import { RecordStorage } from './persistence/RecordStorage';
 import { selectStoredRecords } from './persistence/selectStoredRecords';
@@ -12,7 +14,11 @@ export function createStore() {
     onUnreadable: count => notifyError(t('common.storage.setAside', { count })),
     onWriteFailed: () => notifyError(t('common.storage.writeFailed')),
   });
-  const services: Services = { storage };
+  const billing: LocalBilling = new LocalBilling({
+    read: () => store.getState().entitlement,
+    keepReceipt: receipt => void store.dispatch(receiptIssued(receipt)),
+  });
+  const services: Services = { storage, billing };
 
   const listener = createListenerMiddleware<RootState, AppDispatch, Services>({
     extra: services,

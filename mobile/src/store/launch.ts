@@ -1,3 +1,6 @@
+import { resumeSession } from './account/session';
+import { attempt } from './attempt';
+import { checkEntitlement } from './entitlement/subscription';
 import { storedRecordsLoaded } from './lifecycle';
 import type { AppThunk } from './types';
 
@@ -6,4 +9,6 @@ export const launch =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { storage }) => {
     dispatch(storedRecordsLoaded(await storage.readAtLaunch()));
+    attempt(dispatch(checkEntitlement()));
+    attempt(dispatch(resumeSession()));
   };

@@ -1,4 +1,5 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { accountSlice } from './account/accountSlice';
 import { citiesSlice } from './cities/citiesSlice';
 import { decksSlice } from './decks/decksSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
@@ -11,6 +12,7 @@ import { tripsSlice } from './trips/tripsSlice';
 
 const slices = combineSlices(
   { launched: launchedReducer },
+  accountSlice,
   citiesSlice,
   decksSlice,
   entitlementSlice,

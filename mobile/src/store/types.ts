@@ -4,6 +4,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { LocalBilling } from './entitlement/LocalBilling';
 import type { RecordStorage } from './persistence/RecordStorage';
 import type { RootState } from './rootReducer';
 
@@ -12,6 +13,7 @@ export type { RootState };
 /** What thunks and listeners get besides the state. */
 export interface Services {
   storage: RecordStorage;
+  billing: LocalBilling;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

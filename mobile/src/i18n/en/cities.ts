@@ -1,1 +1,17 @@
-export const cities = {} as const;
+export const cities = {
+  eyebrow: 'One city, one day, on foot',
+  title: 'Where to?',
+  search: 'Search any city',
+  clearSearch: 'Clear search',
+  searching: 'Searching',
+  offline: 'Search needs a connection',
+  offlineBody: 'Built-in cities and those you have opened still work.',
+  noResults: 'No city found',
+  noResultsBody: 'Check the spelling, or try its name in another language.',
+  recent: 'Recently opened',
+  builtIn: '{{count}} cities that work with no signal',
+  cityLabel: '{{name}}, {{country}}',
+  underWay: 'Under way',
+  resume: 'Resume',
+  resumeLabel: 'Resume {{name}}',
+} as const;

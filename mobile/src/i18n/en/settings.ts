@@ -1,1 +1,101 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  subscription: {
+    heading: 'Subscription',
+    free: 'Free plan',
+    freeDetail: '{{likes}} saved places a day in each city, and guidance to stop {{stops}}',
+    expired: 'Your subscription ended on {{date}}',
+    pro: 'Subscribed',
+    until: 'until {{date}}',
+    seePlans: 'See plans',
+    restore: 'Restore purchase',
+  },
+  account: {
+    heading: 'Account',
+    signIn: 'Sign in',
+    optional: 'Optional. Your trips stay on this device either way.',
+    signedIn: 'Signed in',
+    local: "Local mode: your account couldn't be confirmed",
+    signInAgain: 'Sign in again',
+    signOut: 'Sign out',
+    delete: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteBody: '{{email}} is removed from the server for good. Your trips stay on this device.',
+    deleted: 'Account deleted',
+    deleteFailed: "Couldn't delete the account. Check your connection, or sign in again.",
+    unreachable: "Couldn't reach your account. Carrying on in local mode.",
+    sessionEnded: 'Your sign-in has ended. Carrying on in local mode.',
+  },
+  signIn: {
+    title: 'Your account',
+    mode: 'Sign in or create an account',
+    tab: { login: 'I have one', register: "I'm new" },
+    submit: { login: 'Sign in', register: 'Create account' },
+    email: 'Email',
+    password: 'Password',
+    invalidEmail: 'Enter an email address like name@example.com',
+    shortPassword: 'Use at least {{length}} characters',
+    longPassword:
+      'That password is too long. Use at most {{bytes}} plain letters, or fewer with accents or emoji.',
+    wrongCredentials: "That email and password don't match an account",
+    emailTaken: 'That email already has an account. Sign in instead.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes, then try again.',
+    unreachable: "Couldn't reach the server. You can carry on without an account.",
+    done: 'Signed in',
+  },
+  privacy: {
+    heading: 'Privacy',
+    location: 'What happens to your location',
+    locationDetail:
+      'It is used only for directions and arrival alerts, while the app is open. It leaves this phone only to route a walk that starts where you are and to load the map around you, and our server neither logs nor stores it. No trail is recorded. There is no advertising and no tracking.',
+  },
+  data: {
+    delete: 'Delete local data',
+    deleteTitle: 'Delete everything on this device?',
+    deleteBody:
+      "Your likes, trips, decks and photos are removed from the app and you are signed out. This can't be undone. A subscription can be restored afterwards.",
+    confirm: 'Delete everything',
+    deleted: 'Local data deleted',
+  },
+  testSwitch: {
+    heading: 'Test switch',
+    grant: 'Grant subscription',
+    grantDone: 'Subscription granted',
+    expire: 'Expire subscription',
+    expireDone: 'Subscription expired',
+    failNextPurchase: 'Fail the next purchase',
+    failNextPurchaseDone: 'The next purchase will fail',
+  },
+  attributions: {
+    heading: 'About',
+    title: 'Attributions',
+    guide: {
+      name: 'Wikivoyage',
+      detail: 'Listings, hours and prices, by its contributors. CC BY-SA 4.0, shortened.',
+    },
+    encyclopedia: {
+      name: 'Wikipedia and Wikidata',
+      detail: 'Stories by their contributors, CC BY-SA 4.0, shortened. Names and positions, CC0.',
+    },
+    starter: {
+      name: 'Starter decks and drawings',
+      detail: 'Written and drawn for this app by a language model. Check hours before you go.',
+    },
+    photos: {
+      name: 'Wikimedia Commons',
+      detail: 'Photographs, cropped to fit. Each shows its own author and licence.',
+    },
+    map: {
+      name: 'OpenStreetMap',
+      detail: 'Streets and walking routes, © its contributors, ODbL. Routed by Valhalla.',
+    },
+    tiles: {
+      name: 'Mapbox and MapLibre',
+      detail: 'Map tiles © Mapbox, where the server provides them, drawn by MapLibre.',
+    },
+    gazetteer: { name: 'GeoNames', detail: 'City search. CC BY 4.0.' },
+    serif: { name: 'Fraunces', detail: 'Headlines, by Undercase Type. SIL Open Font License 1.1.' },
+    icons: { name: 'Material Design Icons', detail: 'By Pictogrammers. Apache License 2.0.' },
+    covers: 'City photos',
+  },
+} as const;

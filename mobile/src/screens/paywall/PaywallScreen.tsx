@@ -1,6 +1,129 @@
-import { Header } from '../../components/Header';
+import { FREE_GUIDED_STOPS, FREE_LIKES_PER_DAY, type BillingPeriod } from '@walkday/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Drawing } from '../../components/Drawing';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/routes';
+import { attempt } from '../../store/attempt';
+import type { BillingPlan } from '../../store/entitlement/billing';
+import {
+  checkEntitlement,
+  listPlans,
+  restorePurchase,
+  subscribe,
+} from '../../store/entitlement/subscription';
+import { useAppDispatch } from '../../store/hooks';
+import type { AppThunk } from '../../store/types';
+import { radii, spacing } from '../../theme';
+import { PlanOption } from './PlanOption';
 
-export function PaywallScreen() {
-  return <Screen header={<Header title="Paywall" />}>{null}</Screen>;
+const LIMITS = { likes: FREE_LIKES_PER_DAY, stops: FREE_GUIDED_STOPS };
+
+/** The one gate. It words itself by the reason that it was opened for. */
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { reason } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [plans, setPlans] = useState<BillingPlan[]>([]);
+  const [period, setPeriod] = useState<BillingPeriod>('monthly');
+  const [busy, setBusy] = useState(false);
+
+  useEffect(() => {
+    attempt(dispatch(checkEntitlement()));
+    attempt(dispatch(listPlans()).then(setPlans));
+  }, [dispatch]);
+
+  const close = () => navigation.isFocused() && navigation.goBack();
+  const unlockBy = (way: AppThunk<Promise<boolean>>) => {
+    setBusy(true);
+    attempt(
+      dispatch(way)
+        .then(subscribed => subscribed && close())
+        .finally(() => setBusy(false)),
+    );
+  };
+
+  return (
+    <Screen
+      scroll
+      header={
+        <View style={styles.header}>
+          <Text variant="eyebrow" color="accent" style={styles.fill}>
+            {t('paywall.eyebrow')}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={close} />
+        </View>
+      }
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label={t('paywall.restore')}
+            disabled={busy}
+            onPress={() => unlockBy(restorePurchase())}
+          />
+          <Button
+            label={t('paywall.subscribe')}
+            busy={busy}
+            onPress={() => unlockBy(subscribe(period))}
+          />
+        </>
+      }>
+      <View style={styles.hero}>
+        <Drawing kind="landmark" title="bridge" seed={reason} />
+      </View>
+      <View style={styles.group}>
+        <Text role="heading" variant="title">
+          {t(`paywall.${reason}.title`, LIMITS)}
+        </Text>
+        <Text color="muted">{t(`paywall.${reason}.body`, LIMITS)}</Text>
+        {(['noCap', 'fullGuidance'] as const).map(benefit => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon name="check" size={20} color="open" />
+            <Text variant="strong" style={styles.fill}>
+              {t(`paywall.${benefit}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.group}>
+        {plans.map(plan => (
+          <PlanOption
+            key={plan.period}
+            plan={plan}
+            chosen={plan.period === period}
+            onPress={() => setPeriod(plan.period)}
+          />
+        ))}
+      </View>
+      <Text variant="detail" color="muted">
+        {t('paywall.noPayment')}
+      </Text>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+  },
+  fill: { flex: 1 },
+  hero: {
+    flexGrow: 1,
+    minHeight: 130,
+    maxHeight: 260,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+  },
+  group: { gap: spacing.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,13 +1,14 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { findBuiltInCity, type City } from '@walkday/core';
+import { findBuiltInCity, type City, type Covers } from '@walkday/core';
 import { storedRecordsLoaded } from '../lifecycle';
 import type { RootState } from '../types';
 
 interface CitiesState {
   opened: Record<string, City>;
+  covers: Record<string, Covers>;
 }
 
-const initialState: CitiesState = { opened: {} };
+const initialState: CitiesState = { opened: {}, covers: {} };
 
 export const citiesSlice = createSlice({
   name: 'cities',
@@ -16,17 +17,23 @@ export const citiesSlice = createSlice({
     cityOpened(state, { payload: city }: PayloadAction<City>) {
       state.opened[city.id] = city;
     },
+    coversArrived(state, { payload }: PayloadAction<Covers>) {
+      state.covers.builtIn = { ...state.covers.builtIn, ...payload };
+    },
   },
   extraReducers: builder =>
     builder.addCase(storedRecordsLoaded, (state, { payload }) => {
       state.opened = payload.city;
+      state.covers = payload.covers;
     }),
 });
 
-export const { cityOpened } = citiesSlice.actions;
+export const { cityOpened, coversArrived } = citiesSlice.actions;
 
 export const selectCity = (state: RootState, cityId: string): City | undefined =>
   state.cities.opened[cityId] ?? findBuiltInCity(cityId);
+
+export const selectCovers = (state: RootState): Covers | undefined => state.cities.covers.builtIn;
 
 /** The cities that the traveller has opened, latest first. */
 export const selectRecentCities = createSelector(

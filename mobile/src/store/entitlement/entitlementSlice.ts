@@ -9,13 +9,20 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
   reducers: {
-    entitlementChecked: (_state, { payload }: PayloadAction<Entitlement>) => ({ current: payload }),
+    entitlementChecked: (state, { payload }: PayloadAction<Entitlement>) => ({
+      ...state,
+      current: payload,
+    }),
+    receiptIssued: (state, { payload }: PayloadAction<Entitlement>) => ({
+      ...state,
+      receipt: payload,
+    }),
   },
   extraReducers: builder =>
     builder.addCase(storedRecordsLoaded, (_state, { payload }) => payload.entitlement),
 });
 
-export const { entitlementChecked } = entitlementSlice.actions;
+export const { entitlementChecked, receiptIssued } = entitlementSlice.actions;
 
 export const selectEntitlement = (state: RootState): Entitlement | undefined =>
   state.entitlement.current;

@@ -1,4 +1,10 @@
-import { citySchema, entitlementSchema, storySchema, tripSchema } from '@walkday/core';
+import {
+  citySchema,
+  coversSchema,
+  entitlementSchema,
+  storySchema,
+  tripSchema,
+} from '@walkday/core';
 import type { z } from 'zod';
 import { baseMapSchema } from '../../api/map';
 import { deckSchema } from '../decks/deck';
@@ -19,6 +25,7 @@ const collection = <T>(definition: Collection<T>) => definition;
 export const COLLECTIONS = {
   baseMap: collection({ version: 1, schema: baseMapSchema }),
   city: collection({ version: 1, schema: citySchema }),
+  covers: collection({ version: 1, schema: coversSchema }),
   deck: collection({
     version: 1,
     schema: deckSchema,

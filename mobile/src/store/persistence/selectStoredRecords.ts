@@ -5,6 +5,7 @@ import type { StoredRecords } from './collections';
 export const selectStoredRecords = (state: RootState): StoredRecords => ({
   baseMap: state.map.stored,
   city: state.cities.opened,
+  covers: state.cities.covers,
   deck: state.decks.byCity,
   story: state.stories,
   trip: state.trips,

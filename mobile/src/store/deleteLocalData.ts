@@ -1,0 +1,21 @@
+import { evictAllPhotos } from '../device/photoCache';
+import { t } from '../i18n';
+import { signOut } from './account/session';
+import { receiptIssued } from './entitlement/entitlementSlice';
+import { localDataDeleted } from './lifecycle';
+import { notify } from './notify';
+import type { AppThunk } from './types';
+
+/** Leaves no decision, trip, deck, photo or token. The receipt stays, as an app store's would. */
+export const deleteLocalData =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { storage }) => {
+    const { receipt } = getState().entitlement;
+    dispatch(localDataDeleted());
+    await storage.clear();
+    if (receipt) {
+      dispatch(receiptIssued({ ...receipt }));
+    }
+    await Promise.all([dispatch(signOut()), evictAllPhotos()]);
+    notify(t('settings.data.deleted'));
+  };
