@@ -43,5 +43,8 @@ export function readReply(host: string, response: AxiosResponse): unknown {
   const message = `${host} refused with ${code}: ${faults.error?.info ?? listed?.text ?? ''}`;
   throw THROTTLING_CODES.has(code)
     ? throttled(message, response)
-    : new WikiError(message, { retryInMs: code.startsWith('internal_api_error') ? 0 : undefined });
+    : new WikiError(message, {
+        code,
+        retryInMs: code.startsWith('internal_api_error') ? 0 : undefined,
+      });
 }

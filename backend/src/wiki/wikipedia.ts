@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { plainText } from './plain-text';
 import { queryPages, queryTitles } from './query';
 import { WikiClient } from './wiki-client';
-import { messageOf } from './wiki-error';
+import { WikiError } from './wiki-error';
 
 export interface Article {
   title: string;
@@ -91,7 +91,7 @@ export class Wikipedia {
       return [...pages.values()].filter(isArticle).map(toArticle);
     } catch (error) {
       // A mirror without the GeoData extension knows of nothing nearby.
-      if (/Unrecognized value for parameter "generator"/.test(messageOf(error))) {
+      if (error instanceof WikiError && error.code === 'badgenerator') {
         return [];
       }
       throw error;

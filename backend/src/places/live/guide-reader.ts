@@ -3,10 +3,12 @@ import { distanceMeters, type City } from '@walkday/core';
 import { Wikivoyage, type GuideArticle } from '../../wiki/wikivoyage';
 import type { Candidate } from '../deck/candidate';
 import { candidateFromDistrict, candidatesFromListings, guideSource } from '../deck/from-guide';
-import { fold, withoutQualifier } from '../deck/names';
-import { CITY_RADIUS_METERS, isWithinCity } from '../deck/ranking';
+import { fold } from '../deck/names';
+import { isWithinCity } from '../deck/ranking';
 
 const SAME_CITY_METERS = 25_000;
+const OWN_PAGE_METERS = 5000;
+const MAX_NEARBY_PAGES = 3;
 const MAX_LINKED_PAGES = 50;
 // New York lists its boroughs, and Manhattan its districts.
 const MAX_DISTRICT_DEPTH = 2;
@@ -49,11 +51,11 @@ export class GuideReader {
       return guessed;
     }
     // The guide qualifies or spells it some other way, as in "Cambridge (Massachusetts)".
-    const nearby = await this.wikivoyage.titlesNear(city, CITY_RADIUS_METERS);
+    const nearby = await this.wikivoyage.titlesNear(city, OWN_PAGE_METERS);
     const pages = [...new Set(nearby.map(title => title.split('/')[0] ?? title))];
-    const namesakes = pages.filter(title => fold(withoutQualifier(title)).includes(fold(name)));
-    const others = namesakes.length > 0 ? namesakes : pages.slice(0, 1);
-    return pickPage(city, await this.wikivoyage.articles(others));
+    const namesakes = pages.filter(title => fold(title).includes(fold(name)));
+    const others = namesakes.length > 0 ? namesakes : pages;
+    return pickPage(city, await this.wikivoyage.articles(others.slice(0, MAX_NEARBY_PAGES)));
   }
 
   private async districts(city: City, main: GuideArticle | undefined): Promise<GuideArticle[]> {

@@ -47,6 +47,7 @@ class LoadReferenceData extends Maintenance
             $this->save($title, "$photo\n" . ($blurbs[$title] ?? ''), $user);
         }
         $this->save('Flavian Amphitheatre', '#REDIRECT [[Colosseum]]', $user);
+        $this->save('Ródos', '#REDIRECT [[Rhodes (city)]]', $user);
         DeferredUpdates::doUpdates();
     }
 

@@ -1,0 +1,205 @@
+import { readFileSync } from 'node:fs';
+import { placeSchema } from '@walkday/core';
+import fc from 'fast-check';
+import { describeWithReferenceData, referencePath } from '../../../../core/test/referenceData';
+import { listing } from '../../../test/wiki/content';
+import { deckFromPage } from './deck-from-page';
+
+const AT = { lat: 41.9, long: 12.5 };
+const MARKUP = /\{\{|\}\}|\[\[|\]\]|''|<\/?[a-z]|&#?\w+;|\[http/i;
+
+const deckOf = (...parts) => deckFromPage(`==See==\n${parts.join('')}{{geo|41.9|12.5}}`, 'c');
+const placeOf = (fields, template) => deckOf(listing({ name: 'X', ...AT, ...fields }, template))[0];
+const titlesOf = (...parts) => deckOf(...parts).map(({ title }) => title);
+
+test.each([
+  ["A '''bold''' and ''slanted'' word.", 'A bold and slanted word.'],
+  [
+    'Near [[Rome/Vatican]], [[Ostia|the port]] and [[Tivoli]].',
+    'Near Vatican, the port and Tivoli.',
+  ],
+  ['See [https://a.example/?b=c the site][https://b.example].', 'See the site.'],
+  ['Costs {{EUR|5}} or {{CHF|6}}, {{km|2}} away.', 'Costs €5 or CHF 6, 2 km away.'],
+  ['Tea &amp; cake&nbsp;at &yen;5&#8211;6.<ref>Note</ref>', 'Tea & cake at ¥5–6.'],
+  ['Old.<!-- hidden | name=Y --> {{dead link|date=2020}}', 'Old.'],
+  ['[[File:A.jpg|thumb|A [[view]]]]Tall <b>tower</b>.', 'Tall tower.'],
+  ["Pay $$ or $& or $' here.", "Pay $$ or $& or $' here."],
+  ['Costs {{USD|1}} or {{USD|2}}.', 'Costs $1 or $2.'],
+])('"%s" reads as "%s"', (content, summary) => {
+  expect(placeOf({ content }).summary).toBe(summary);
+});
+
+test('a long description is cut after a sentence, not after an abbreviation', () => {
+  const first = `It is ${'very '.repeat(50)}old.`;
+  expect(placeOf({ content: `${first} See St. Peter ${'again '.repeat(30)}.` }).summary).toBe(
+    first,
+  );
+});
+
+test.each([
+  '{{See|Name=X|LAT=41.9|Long=12.5}}',
+  '{{ listing | type = see | name = X | lat = 41,9 | long = 12,5 }}',
+  '{{listing|name=X|lat=41.9° N|long=12.5°E}}',
+  '{{marker|type=see|name=[[X]]|lat=+41.9|long=12.5}}',
+  '{{see\r\n| name=X\r\n| lat=41.9\r\n| long=12.5\r\n}}',
+  '{{see|name=Unclosed|content=\n* {{see|name=X|lat=41.9|long=12.5}}',
+])('%j is a place', source => {
+  expect(deckOf(source)).toMatchObject([{ id: 'c-x', title: 'X', lat: 41.9, lon: 12.5 }]);
+});
+
+test.each([
+  { lat: '', long: '' },
+  { lat: 'NA', long: 'NA' },
+  { lat: 0, long: 0 },
+  { lat: 141.9 },
+  { lat: 12.5, long: 41.9 },
+  { lat: 42.1 },
+  { name: '' },
+  { name: 'Jazz Festival' },
+  { name: 'Segway Tours' },
+  { name: 'Hotel Excelsior' },
+  { hours: 'Permanently closed' },
+  { content: 'Demolished in 2019.' },
+])('a sight with %j is left out', fields => {
+  expect(placeOf(fields)).toBeUndefined();
+});
+
+test('of things to do and buy, only lasting places and markets are kept', () => {
+  const named = (template, ...names) => names.map(name => listing({ name, ...AT }, template));
+  expect(
+    titlesOf(
+      ...named('do', 'Botanical Garden', 'Golf Park', 'Cooking with us', 'Opera Week'),
+      ...named('buy', 'Flea Market', 'Museum Shop', 'Christmas Market'),
+      ...named('eat', 'Market Hall'),
+      `<!-- ${named('see', 'Hidden Tower')} -->`,
+      ...named('see', 'Tour Saint-Jacques', 'Hôtel de Ville', 'Royal Festival Hall'),
+      '\n===Events===\n',
+      ...named('see', 'Lights in the Park'),
+    ).sort(),
+  ).toEqual([
+    'Botanical Garden',
+    'Flea Market',
+    'Hôtel de Ville',
+    'Royal Festival Hall',
+    'Tour Saint-Jacques',
+  ]);
+});
+
+test.each([
+  ['Museum of Garden History', '', 'museum'],
+  ['Cathedral Square', '', 'landmark'],
+  ['Museo Palazzo Venezia', '', 'museum'],
+  ['Park Güell', '', 'park'],
+  ['Frauenkirche', '', 'sacred'],
+  ['Nanzen-ji', '', 'sacred'],
+  ['Keyhole View', '', 'viewpoint'],
+  ['Latin Quarter', '', 'neighbourhood'],
+  ['Grand Bazaar', '', 'market'],
+  ['Carnavalet', 'This is a museum in two mansions near the park.', 'museum'],
+  ['Tabularium', 'Records of ancient Rome.', 'landmark'],
+  ['The Blob', 'Hard to describe.', 'other'],
+])('%s (%s) is of the kind %s', (name, content, kind) => {
+  expect(placeOf({ name, content }).kind).toBe(kind);
+});
+
+test.each([
+  ["京都国立博物館 ''Kyoto Kokuritsu Hakubutsukan''", '京都国立博物館'],
+  ['Krasnaya ploshchad, Красная площадь', 'Красная площадь'],
+  ['Palais des Papes', 'Palais des Papes'],
+  ['Église Saint-Pierre', 'Église Saint-Pierre'],
+  ['formerly Musée Guimet', ''],
+  ['The Crooked Spire', ''],
+])('the other name "%s" gives the local name "%s"', (alt, localName) => {
+  expect(placeOf({ alt }).localName).toBe(localName);
+});
+
+test.each([
+  ['Admission is free.', 'Free', 'free'],
+  ['Entrance fee: &yen;600', '¥600', 'ticketed'],
+  ['Free. Parking $15', 'Free. Parking $15', 'free'],
+  ['Free on Th, otherwise adults $10, seniors $5', 'Otherwise adults $10', 'ticketed'],
+  ['Children under 12 free, adults €4,50, students and seniors €2', 'Adults €4,50', 'ticketed'],
+  ['$8 suggested donation', '$8 suggested donation', null],
+  ['', null, null],
+])('the price "%s" is shown as "%s", %s', (price, priceText, entry) => {
+  expect(placeOf({ price })).toMatchObject({ priceText, entry });
+});
+
+test.each([
+  ['https://a.example/?x=1&copy=2', 'https://a.example/?x=1&copy=2'],
+  ['www.a.example', 'https://www.a.example'],
+  ['mailto:a@a.example', null],
+])('the link %s is kept as %s', (url, ticketUrl) => {
+  expect(placeOf({ url }).ticketUrl).toBe(ticketUrl);
+});
+
+test('hours that cannot be read stay unknown, with their text', () => {
+  expect(placeOf({ hours: 'Ask the priest' })).toMatchObject({
+    hours: [],
+    hoursText: 'Ask the priest',
+  });
+});
+
+test('listings of one place are merged, and namesakes far apart are not', () => {
+  const deck = deckOf(
+    listing({ name: 'The Saint Mary Church', ...AT, price: '€2' }),
+    listing({ name: 'Church of St. Mary', wikidata: 'q7', content: 'Painted.' }),
+    listing({ name: 'Santa Maria', wikidata: 'Q7', ...AT }),
+    listing({ name: 'Fountain', ...AT }),
+    listing({ name: 'Fountain', lat: 41.91, long: 12.5 }),
+    listing({ name: '清水寺', ...AT }),
+  );
+  expect(deck.map(({ id }) => id).sort()).toEqual([
+    'c-fountain',
+    'c-fountain-2',
+    expect.stringMatching(/^c-[a-z0-9]{9}$/),
+    'c-q7',
+  ]);
+  expect(deck.find(({ id }) => id === 'c-q7')).toMatchObject({ priceText: '€2', lat: 41.9 });
+});
+
+test('any soup of wikitext gives valid places', () => {
+  const piece = fc.constantFrom(
+    ...[
+      '{{',
+      '}}',
+      '[[',
+      ']]',
+      '|',
+      '=',
+      '\n',
+      '<!--',
+      "''",
+      '<b>',
+      '&amp;',
+      'a',
+      ' ',
+      '\n==A==\n',
+    ],
+    ...['{{see|lat=1|long=2|name=N', '|content=', '|url=', '{{EUR|', '{{convert|', '{{lang|', '$1'],
+  );
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 40, size: 'max' }), pieces => {
+      for (const place of deckFromPage(pieces.join(''), 'c')) {
+        expect(placeSchema.parse(place)).toEqual(place);
+        expect(`${place.title} ${place.summary}`).not.toMatch(/\{\{|\}\}|\[\[|\]\]/);
+      }
+    }),
+    { seed: 6, numRuns: 3000 },
+  );
+});
+
+describeWithReferenceData('real guide pages', () => {
+  test.each([
+    ['Kyoto_Higashiyama.excerpt', 24],
+    ['Rhodes_city', 15],
+    ['Tokyo_Roppongi', 10],
+    ['Boston', 0],
+  ])('%s gives %i clean places', (name, count) => {
+    const source = readFileSync(referencePath('wikivoyage', `en-${name}.wikitext`), 'utf8');
+    const places = deckFromPage(source, 'c');
+    expect(new Set(places.map(({ id }) => id)).size).toBe(count);
+    expect(placeSchema.array().parse(places)).toEqual(places);
+    expect(places.flatMap(Object.values).filter(value => MARKUP.test(value))).toEqual([]);
+  });
+});
