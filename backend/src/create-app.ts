@@ -1,5 +1,4 @@
 import 'reflect-metadata';
-import path from 'node:path';
 import { ConsoleLogger, type LogLevel } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
@@ -8,10 +7,10 @@ import compression from 'compression';
 import { cleanupOpenApiDoc } from 'nestjs-zod';
 import { AppModule } from './app.module';
 import { ErrorFilter } from './common/error.filter';
+import { servePreview } from './common/preview-files';
 import { limitPerMinute } from './common/rate-limit';
 import { securityHeaders } from './common/security-headers';
 import { ValidationPipe } from './common/validation';
-import { PREVIEW_FOLDER } from './paths';
 import type { Settings } from './settings/settings';
 import { VERSION } from './version';
 
@@ -46,11 +45,6 @@ export async function createApp(
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   serveApiDocs(app);
-  app.useStaticAssets(path.join(PREVIEW_FOLDER, 'assets'), {
-    prefix: '/assets',
-    immutable: true,
-    maxAge: '1y',
-  });
-  app.useStaticAssets(PREVIEW_FOLDER);
+  servePreview(app.getHttpAdapter().getInstance());
   return app;
 }
