@@ -56,10 +56,14 @@ export function openWindowsOf(day: Day, place: PlannablePlace): OpenWindow[] | n
   return known.windows;
 }
 
+/** A walk that sets out too late for lunchtime has its break within this long. */
+const LATE_LUNCH_MINUTES = 60;
+
 function startsByHours(day: Day, { place, visitMinutes, bookedTime }: Wish<PlannablePlace>) {
   if (!place && !bookedTime) {
     const earliest = minuteOf(day, instantOfClock(day, LUNCH_STARTS.from));
-    return [{ earliest, latest: minuteOf(day, instantOfClock(day, LUNCH_STARTS.to)) }];
+    const latest = minuteOf(day, instantOfClock(day, LUNCH_STARTS.to));
+    return [{ earliest, latest: Math.max(latest, LATE_LUNCH_MINUTES) }];
   }
   const open = place && openWindowsOf(day, place);
   return open

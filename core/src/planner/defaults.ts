@@ -2,7 +2,7 @@ import { distanceMeters } from '../geo/sphere';
 import type { CityPosition } from '../model/city';
 import type { Clock, Instant, LatLon, LocalDate } from '../model/primitives';
 import type { TripStart } from '../model/trip';
-import { addDays, MINUTE_MS } from '../time/calendar';
+import { addDays, ceilToMinute, MINUTE_MS } from '../time/calendar';
 import { cityClock, cityDate, cityInstant } from '../time/cityTime';
 import { dayEndOf } from '../time/dayEnd';
 
@@ -18,7 +18,7 @@ export interface PlanDay {
 
 /** "Start now": the next whole minute on the city's clocks, so never in the past. */
 export function dayStartingNow({ timezone }: CityPosition, now: Instant): PlanDay {
-  const at = Math.ceil(now / MINUTE_MS) * MINUTE_MS;
+  const at = ceilToMinute(now);
   return { date: cityDate(at, timezone), startTime: cityClock(at, timezone) };
 }
 

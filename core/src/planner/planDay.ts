@@ -19,7 +19,12 @@ export interface DayPlan<W> {
 export interface DayLimits {
   maxMinutes?: number;
   maxWalkMinutes?: number;
+  /** From one stop to the next. The walk to the first may be longer. */
+  maxLegMinutes?: number;
 }
+
+/** 135 minutes is 10.8 km, which leaves room under 12 km for streets longer than estimated. */
+export const READY_MADE_LIMITS = { maxMinutes: 8 * 60, maxWalkMinutes: 135, maxLegMinutes: 50 };
 
 const fitsArrivingAt = (day: Day, wish: AnyWish, arrival: number): boolean =>
   startAfter(startWindowsOf(day, wish), arrival) + wish.visitMinutes <= minuteOf(day, day.end.at);
@@ -65,7 +70,7 @@ function byImportance(one: AnyWish, other: AnyWish): number {
 export function* planDay<W extends AnyWish>(
   day: Day,
   wishes: readonly W[],
-  { maxMinutes = NEVER, maxWalkMinutes = NEVER }: DayLimits = {},
+  { maxMinutes = NEVER, maxWalkMinutes = NEVER, maxLegMinutes = NEVER }: DayLimits = {},
 ): Search<DayPlan<W>> {
   const sorted = [...wishes].sort(byImportance);
   const room = MAX_PLANNED_PLACES + (wishes.some(wish => !wish.place) ? 1 : 0);
@@ -82,7 +87,11 @@ export function* planDay<W extends AnyWish>(
 
   const problem = problemOf(day, weighed);
   const dayEnd = Math.min(problem.dayEnd, maxMinutes);
-  const { visits } = yield* solve({ ...problem, dayEnd, maxWalk: maxWalkMinutes });
+  const walk = (from: number, to: number) => {
+    const minutes = problem.walk(from, to);
+    return minutes > maxLegMinutes && from < weighed.length ? dayEnd + 1 : minutes;
+  };
+  const { visits } = yield* solve({ ...problem, walk, dayEnd, maxWalk: maxWalkMinutes });
   const stops = visits.map(timing => ({ wish: weighed[timing.node]!, timing }));
 
   const planned = new Set(stops.map(stop => stop.wish));

@@ -1,13 +1,14 @@
-import type { Place } from '../model/place';
-import { toTimestamp, type Instant, type LatLon } from '../model/primitives';
+import { toTimestamp, type Instant } from '../model/primitives';
 import type { LeftOut, Stop, Trip, VisitWish } from '../model/trip';
 import { dayOf, instantOf, problemOf, type Day } from '../planner/day';
 import { timeOrder } from '../planner/solver/timeOrder';
 import { estimatedWalkTimes, type WalkTimes } from '../planner/walkTimes';
 import type { Wish } from '../planner/wishes';
-import { cityClock, cityInstant } from '../time/cityTime';
-import { addDays, MINUTE_MS } from '../time/calendar';
+import { cityClock } from '../time/cityTime';
 import { knownLegs, NO_LEG, type KnownLegs } from './knownLegs';
+import { legsAhead, originOf, placeInTrip, stopsBehind } from './progress';
+
+export { legsAhead, placeInTrip, stopsBehind };
 
 /** What every change to a trip is given. */
 export interface TripContext {
@@ -29,45 +30,6 @@ export interface Agenda {
   ahead: Entry[];
   leftOut: { entry: Entry; reason: LeftOut['reason'] }[];
   legs: KnownLegs;
-}
-
-export const isStopDone = (stop: Stop): boolean => stop.arrivedAt !== null || stop.skipped;
-
-/** The trip's copy of a place. Null stands for the break. */
-export function placeInTrip(trip: Trip, placeId: string | null): Place | null {
-  const place = placeId === null ? null : trip.places.find(({ id }) => id === placeId);
-  if (place === undefined) {
-    throw new Error(`The trip has no place ${placeId}`);
-  }
-  return place;
-}
-
-/** How many stops at the head of the trip are in the past, and so can't be moved or re-timed. */
-export function stopsBehind(trip: Trip): number {
-  const lastDone = trip.stops.map(isStopDone).lastIndexOf(true);
-  return Math.max(lastDone + 1, trip.resumed?.stopsBehind ?? 0);
-}
-
-/** A stop's stored arrival as an instant. A clock time before the start is after midnight. */
-export function plannedArrivalOf(trip: Trip, { plannedArrival }: Stop): Instant {
-  const date = plannedArrival < trip.startTime ? addDays(trip.date, 1) : trip.date;
-  return cityInstant(date, plannedArrival, trip.city.timezone);
-}
-
-function originOf(trip: Trip, behind: Stop[]): Partial<Pick<Day, 'from' | 'startsAt'>> {
-  const { resumed } = trip;
-  if (resumed?.stopsBehind === behind.length) {
-    return { from: { lat: resumed.lat, lon: resumed.lon }, startsAt: Date.parse(resumed.at) };
-  }
-  const last = behind.at(-1);
-  if (!last) {
-    return {};
-  }
-  const lastPlace = behind.filter(stop => stop.placeId !== null).at(-1);
-  return {
-    from: placeInTrip(trip, lastPlace?.placeId ?? null) ?? trip.start,
-    startsAt: plannedArrivalOf(trip, last) + (last.waitMinutes + last.visitMinutes) * MINUTE_MS,
-  };
 }
 
 export const wishIn = ({ visitMinutes, mustSee, bookedTime }: VisitWish): VisitWish => ({
@@ -93,23 +55,11 @@ export function agendaOf(
   return {
     trip,
     behind,
-    day: { ...dayOf(trip, legs.walkTimes), ...originOf(trip, behind) },
+    day: { ...dayOf(trip, legs.walkTimes), ...originOf(trip) },
     ahead: trip.stops.slice(behind.length).map(stop => entryOf(stop, stop.keptAnyway)),
     leftOut: trip.wontFit.map(left => ({ entry: entryOf(left, false), reason: left.reason })),
     legs,
   };
-}
-
-/** The legs still to walk, each with its ends. A break has none. */
-export function legsAhead(trip: Trip): { from: LatLon; to: LatLon; stop: Stop }[] {
-  const count = stopsBehind(trip);
-  let here = originOf(trip, trip.stops.slice(0, count)).from ?? trip.start;
-  return trip.stops.slice(count).flatMap(stop => {
-    const from = here;
-    const to = placeInTrip(trip, stop.placeId);
-    here = to ?? here;
-    return to ? [{ from, to, stop }] : [];
-  });
 }
 
 /** Times the stops ahead in the order that they stand in. */

@@ -1,6 +1,6 @@
 import { problemOf } from '../planner/day';
 import { insertWithLeastHarm } from '../planner/leastHarm';
-import { planDay, reasonLeftOut } from '../planner/planDay';
+import { planDay, READY_MADE_LIMITS, reasonLeftOut } from '../planner/planDay';
 import type { Search } from '../planner/search';
 import type { Agenda, Entry } from './agenda';
 
@@ -23,7 +23,10 @@ const staysRegardless = ({ place, keptAnyway, bookedTime }: Entry): boolean =>
 /** Hands everything ahead, and everything left out, to the planner. */
 export function* replanned(agenda: Agenda): Search<Agenda> {
   const entries = [...agenda.ahead, ...agenda.leftOut.map(left => left.entry)];
-  const plan = yield* planDay(agenda.day, entries);
+  // A ready-made walk stays within its limits, unless they would now cost it a stop.
+  const compact =
+    agenda.trip.source === 'walk' ? yield* planDay(agenda.day, entries, READY_MADE_LIMITS) : null;
+  const plan = compact?.leftOut.length === 0 ? compact : yield* planDay(agenda.day, entries);
   let result: Agenda = {
     ...agenda,
     trip: { ...agenda.trip, orderIsTravellers: false },

@@ -1,7 +1,7 @@
 import type { Place } from '../model/place';
 import type { Trip } from '../model/trip';
 import { MINUTE_MS } from '../time/calendar';
-import { placeInTrip } from './agenda';
+import { placeInTrip } from './progress';
 import { timelineOf } from './timeline';
 
 export interface TripChanges {

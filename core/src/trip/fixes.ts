@@ -5,9 +5,10 @@ import { startWindowsOf } from '../planner/day';
 import type { Search } from '../planner/search';
 import { addDays, clockOfMinutes, minutesOfClock } from '../time/calendar';
 import { cityInstant } from '../time/cityTime';
-import { agendaOf, scheduleOf, stopsBehind, tripOf, type Agenda, type TripContext } from './agenda';
+import { agendaOf, scheduleOf, tripOf, type Agenda, type TripContext } from './agenda';
 import { isPlannersOrder, settled, withEntry } from './arrange';
 import type { DayChange } from './edits';
+import { stopsBehind } from './progress';
 import { timelineOf } from './timeline';
 
 interface Gain {

@@ -1,10 +1,11 @@
-export { placeInTrip, plannedArrivalOf, stopsBehind, type TripContext } from './agenda';
+export type { TripContext } from './agenda';
 export * from './changes';
 export * from './edits';
 export * from './fixes';
 export * from './leftOut';
 export * from './oneMorePlace';
 export { planTrip, type TripRequest } from './planTrip';
+export { placeInTrip, plannedArrivalOf, stopsBehind } from './progress';
 export * from './routing';
 export type { StopNote, StopWarning } from './stopNotes';
 export * from './timeline';

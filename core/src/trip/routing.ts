@@ -3,9 +3,10 @@ import { MAX_ROUTE_POINTS, type Leg } from '../model/route';
 import type { Trip } from '../model/trip';
 import type { Search } from '../planner/search';
 import type { WalkTimes } from '../planner/walkTimes';
-import { agendaOf, legsAhead, tripOf, type TripContext } from './agenda';
+import { agendaOf, tripOf, type TripContext } from './agenda';
 import { settled } from './arrange';
 import { isSamePoint } from './knownLegs';
+import { legsAhead } from './progress';
 
 const coordinatesOf = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
 

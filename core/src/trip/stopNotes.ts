@@ -3,6 +3,7 @@ import { instantOfClock, openWindowsOf, type Day } from '../planner/day';
 import type { Wish } from '../planner/wishes';
 import { MINUTE_MS } from '../time/calendar';
 import { cityClock } from '../time/cityTime';
+import type { VisitTimes } from './progress';
 
 /** Why a stop sits where it does. */
 export type StopNote =
@@ -19,12 +20,6 @@ export type StopWarning =
   | { kind: 'closesDuringVisit' | 'afterLastEntry'; clock: Clock }
   | { kind: 'afterSunset'; minutes: number }
   | { kind: 'lateForBooking'; clock: Clock; minutes: number };
-
-export interface VisitTimes {
-  arrival: Instant;
-  start: Instant;
-  end: Instant;
-}
 
 const EVENING_LIGHT_MS = 90 * MINUTE_MS;
 const JUST_OPENED_MS = 90 * MINUTE_MS;

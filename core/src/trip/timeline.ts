@@ -5,8 +5,9 @@ import { instantOf } from '../planner/day';
 import { MINUTE_MS } from '../time/calendar';
 import { cityClock, cityInstant } from '../time/cityTime';
 import type { DayEnd } from '../time/dayEnd';
-import { agendaOf, placeInTrip, plannedArrivalOf, scheduleOf } from './agenda';
-import { notesOn, warningsOn, type StopNote, type StopWarning, type VisitTimes } from './stopNotes';
+import { agendaOf, scheduleOf } from './agenda';
+import { placeInTrip, timesBehind } from './progress';
+import { notesOn, warningsOn, type StopNote, type StopWarning } from './stopNotes';
 
 export interface Moment {
   at: Instant;
@@ -53,13 +54,10 @@ export interface Timeline {
   };
 }
 
-function timesBehind(trip: Trip, stop: Stop): VisitTimes {
-  const arrival = stop.arrivedAt ? Date.parse(stop.arrivedAt) : plannedArrivalOf(trip, stop);
-  const start = arrival + (stop.arrivedAt ? 0 : stop.waitMinutes * MINUTE_MS);
-  return { arrival, start, end: start + (stop.skipped ? 0 : stop.visitMinutes * MINUTE_MS) };
-}
-
-/** A trip as the Day Plan and the day meter draw it. Cheap enough for each step of a drag. */
+/**
+ * A trip as the Day Plan and the day meter draw it, cheap enough for each step of a drag. Under way,
+ * the stops ahead follow on from the last real arrival.
+ */
 export function timelineOf(trip: Trip): Timeline {
   const agenda = agendaOf({ ...trip, wontFit: [] });
   const { day, behind, ahead } = agenda;
@@ -87,7 +85,7 @@ export function timelineOf(trip: Trip): Timeline {
       arrival: moment(visit.arrival),
       start: moment(visit.start),
       end: moment(visit.end),
-      waitMinutes: (visit.start - visit.arrival) / MINUTE_MS,
+      waitMinutes: Math.round((visit.start - visit.arrival) / MINUTE_MS),
       isBehind: !wish,
       notes: wish ? notesOn(day, wish, visit, { finish, isLastPlace }) : [],
       warnings: wish ? warningsOn(day, wish, visit) : [],

@@ -1,34 +1,26 @@
 import { distanceMeters } from '../geo/sphere';
-import type { Place } from '../model/place';
 import { toTimestamp, type LatLon } from '../model/primitives';
-import type { Trip } from '../model/trip';
+import type { Stop, Trip } from '../model/trip';
 import { dayStartingNow, isNearAny } from '../planner/defaults';
 import type { Search } from '../planner/search';
-import { MINUTE_MS } from '../time/calendar';
-import {
-  agendaOf,
-  isStopDone,
-  legsAhead,
-  placeInTrip,
-  stopsBehind,
-  tripOf,
-  type Agenda,
-  type TripContext,
-} from './agenda';
+import { ceilToMinute, MINUTE_MS } from '../time/calendar';
+import { agendaOf, tripOf, type Agenda, type TripContext } from './agenda';
 import { replanned, withFreshReasons } from './arrange';
 import { changesBetween, type TripChanges } from './changes';
+import { isStopDone, originOf, placeInTrip, stopsBehind } from './progress';
 
 /** A walker this close to the start of their next leg keeps its routed line. */
 const SAME_SPOT_METERS = 60;
 
 function whereToGoOnFrom(trip: Trip, position: LatLon | null): LatLon {
-  const planned = legsAhead(trip)[0]?.from ?? trip.start;
+  const planned = originOf(trip).from;
   if (position && isNearAny(position, [trip.start, ...trip.places])) {
     return distanceMeters(position, planned) <= SAME_SPOT_METERS ? planned : position;
   }
-  const arrivals = trip.stops.filter(stop => stop.arrivedAt && stop.placeId !== null);
-  const lastReached: Place | null = placeInTrip(trip, arrivals.at(-1)?.placeId ?? null);
-  return trip.resumed?.stopsBehind === stopsBehind(trip) ? planned : (lastReached ?? trip.start);
+  const arrivals = trip.stops
+    .slice(trip.resumed?.stopsBehind)
+    .filter(stop => stop.arrivedAt && stop.placeId !== null);
+  return placeInTrip(trip, arrivals.at(-1)?.placeId ?? null) ?? trip.resumed ?? trip.start;
 }
 
 function fromHereAndNow(trip: Trip, position: LatLon | null, context: TripContext): Agenda {
@@ -40,11 +32,16 @@ function fromHereAndNow(trip: Trip, position: LatLon | null, context: TripContex
     const start = from === trip.start ? trip.start : { kind: 'position' as const, lat, lon };
     return agendaOf(trip, context.walkTimes, { date, startTime, start, resumed: null });
   }
-  // A break is not marked when it is taken, so one that lies before a finished stop is over.
+  // No one marks a break as taken. It is over once a later stop is done, or when its turn has come
+  // and there has been time for it.
+  const sinceLastStop = context.now - originOf(trip).startsAt;
+  const isOver = (stop: Stop, index: number) =>
+    index < passed ||
+    (index === passed && sinceLastStop >= (stop.waitMinutes + stop.visitMinutes) * MINUTE_MS);
   const behind = trip.stops.filter(
-    (stop, index) => isStopDone(stop) || (stop.placeId === null && index < passed),
+    (stop, index) => isStopDone(stop) || (stop.placeId === null && isOver(stop, index)),
   );
-  const at = toTimestamp(Math.ceil(context.now / MINUTE_MS) * MINUTE_MS);
+  const at = toTimestamp(ceilToMinute(context.now));
   return agendaOf(trip, context.walkTimes, {
     date,
     stops: [...behind, ...trip.stops.filter(stop => !behind.includes(stop))],

@@ -1,11 +1,11 @@
 import { WALK_THEMES, type Place, type WalkTheme } from '../model/place';
 import type { Trip } from '../model/trip';
-import { dayOf } from '../planner/day';
+import { dayOf, type Day } from '../planner/day';
 import { defaultStart } from '../planner/defaults';
-import { planDay } from '../planner/planDay';
+import { planDay, READY_MADE_LIMITS, reasonLeftOut, type DayLimits } from '../planner/planDay';
 import type { Search } from '../planner/search';
 import { estimatedWalkTimes } from '../planner/walkTimes';
-import { wishFor } from '../planner/wishes';
+import { wishFor, type PlaceWish } from '../planner/wishes';
 import { agendaOf, tripOf } from '../trip/agenda';
 import { unplannedTrip, type TripRequest } from '../trip/planTrip';
 
@@ -24,8 +24,30 @@ export type ReadyMadeWalk = { theme: WalkTheme } & (
 
 const MIN_STOPS = 2;
 const MAX_CANDIDATES = 12;
-/** 135 minutes is 10.8 km, which leaves room under 12 km for streets longer than estimated. */
-const LIMITS = { maxMinutes: 8 * 60, maxWalkMinutes: 135 };
+const MAX_WAIT_MINUTES = 60;
+
+/** The best walk among the top-ranked places that are open, leaving out any that means a long wait. */
+function* chooseStops(day: Day, themed: Place[], limits: DayLimits): Search<PlaceWish[]> {
+  let open = themed
+    .map(place => wishFor(place))
+    .filter(wish => reasonLeftOut(day, wish) === 'daylight');
+  let chosen: PlaceWish[] = [];
+  for (;;) {
+    const { stops } = yield* planDay(day, open.slice(0, MAX_CANDIDATES), limits);
+    if (stops.length < MIN_STOPS) {
+      return chosen;
+    }
+    chosen = stops.map(stop => stop.wish);
+    // A wait for the first stop only means setting out later.
+    const late = stops
+      .slice(1)
+      .find(({ timing }) => timing.start - timing.arrival > MAX_WAIT_MINUTES);
+    if (!late) {
+      return chosen;
+    }
+    open = open.filter(wish => wish !== late.wish);
+  }
+}
 
 function* walkOf(
   request: WalksRequest,
@@ -35,22 +57,20 @@ function* walkOf(
   const themed = request.places
     .filter(place => place.themes.includes(theme) && !place.closedUntilFurtherNotice)
     .filter(place => !taken.has(place.id))
-    .sort((one, other) => one.rank - other.rank)
-    .slice(0, MAX_CANDIDATES);
+    .sort((one, other) => one.rank - other.rank);
   if (themed.length < MIN_STOPS) {
     return { theme, trip: null, reason: 'tooFewPlaces' };
   }
-  const start = request.start ?? defaultStart(request.city, themed, request.position);
+  const start =
+    request.start ?? defaultStart(request.city, themed.slice(0, MAX_CANDIDATES), request.position);
   const day = dayOf({ ...request, start }, request.walkTimes ?? estimatedWalkTimes);
-  const { stops } = yield* planDay(
-    day,
-    themed.map(place => wishFor(place)),
-    LIMITS,
-  );
-  if (stops.length < MIN_STOPS) {
+  const compact = yield* chooseStops(day, themed, READY_MADE_LIMITS);
+  // Where a theme's places lie far apart, a walk with one long leg is better than none.
+  const anyLegs = { ...READY_MADE_LIMITS, maxLegMinutes: undefined };
+  const wishes = compact.length > 0 ? compact : yield* chooseStops(day, themed, anyLegs);
+  if (wishes.length === 0) {
     return { theme, trip: null, reason: 'notThatDay' };
   }
-  const wishes = stops.map(stop => stop.wish);
   const draft = unplannedTrip({ ...request, ...request.identify(theme), theme, start, wishes });
   const ahead = wishes.map(wish => ({ ...wish, keptAnyway: false }));
   const agenda = { ...agendaOf(draft, request.walkTimes), ahead, leftOut: [] };

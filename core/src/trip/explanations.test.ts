@@ -1,0 +1,194 @@
+import {
+  changeDay,
+  costOfPlace,
+  findFixes,
+  finish,
+  keepAnyway,
+  leftOutPlacesOf,
+  planTrip,
+  suggestOnYourWay,
+  timelineOf,
+  wishFor,
+  type Place,
+  type Trip,
+} from '..';
+import { daily } from '../../test/fixtures';
+import { generatedDay } from '../../test/generatedDays';
+import {
+  CONTEXT,
+  orderOf,
+  placeAt,
+  requestFor,
+  romeTime,
+  tripTo,
+  warningsOf,
+} from '../../test/plannedTrips';
+
+const LINE = [
+  placeAt('a', 10, { rank: 2 }),
+  placeAt('b', 20, { rank: 3 }),
+  placeAt('c', 30, { rank: 4 }),
+];
+const SHUT = placeAt('shut', 5, {
+  kind: 'museum',
+  hours: daily('09:00', '18:00').filter(rule => ![3, 4].includes(rule.weekday)),
+});
+const savedAndStarting = (trip: Trip, startTime: string) =>
+  finish(changeDay({ ...trip, state: 'saved' }, { startTime }, CONTEXT));
+
+describe('the timeline', () => {
+  test('says why stops sit where they do', () => {
+    const places = [
+      placeAt('late', 5, { hours: daily('12:00', '20:00') }),
+      placeAt('early', 10, { hours: daily('08:00', '13:45') }),
+      placeAt('museum', 20, { kind: 'museum' }),
+      placeAt('view', 30, { kind: 'viewpoint' }),
+    ];
+    const { stops, totals, sunsetIndex } = timelineOf(tripTo(places, { startTime: '11:30' }));
+    expect(stops.map(stop => stop.notes)).toEqual([
+      [{ kind: 'opens', clock: '12:00' }],
+      [{ kind: 'closes', clock: '13:45' }],
+      [{ kind: 'checkHours' }],
+      [{ kind: 'eveningLight' }],
+    ]);
+    expect(totals).toMatchObject({
+      walkMinutes: 30,
+      waitMinutes: 25,
+      finish: { clock: '16:25' },
+      spareMinutes: 29,
+    });
+    expect(sunsetIndex).toBe(4);
+  });
+
+  test('promises no evening light in the morning', () => {
+    expect(timelineOf(tripTo([placeAt('view', 5, { kind: 'viewpoint' })])).stops[0].notes).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ['11:00', []],
+    ['11:20', [{ kind: 'closesDuringVisit', clock: '12:00' }]],
+    ['11:40', [{ kind: 'afterLastEntry', clock: '11:30' }]],
+    ['12:00', [{ kind: 'closed', allDay: false }]],
+  ])('warns of a visit at %s to a place that shuts at noon', (startTime, warnings) => {
+    const trip = tripTo([
+      placeAt('a', 0, { hours: daily('09:00', '12:00', { lastEntry: '11:30' }) }),
+    ]);
+    expect(warningsOf(savedAndStarting(trip, startTime))).toEqual(warnings);
+  });
+
+  test('puts the sunset before the first stop reached in the dark', () => {
+    expect(timelineOf(savedAndStarting(tripTo(LINE), '15:30')).sunsetIndex).toBe(2);
+  });
+
+  test('warns of a closed place that was kept', () => {
+    expect(warningsOf(keepAnyway(tripTo([...LINE, SHUT]), 'shut', CONTEXT))).toEqual([
+      { kind: 'closed', allDay: true },
+    ]);
+  });
+});
+
+test('places left out say what they lack', () => {
+  const brief = { hours: daily('09:00', '10:00') };
+  const trip = tripTo([
+    placeAt('one', 5, brief),
+    placeAt('two', 5, { ...brief, rank: 2 }),
+    placeAt('far', 450, { rank: 3 }),
+    SHUT,
+  ]);
+  expect(leftOutPlacesOf(trip).map(left => left.detail)).toEqual([
+    { kind: 'closedAllDay' },
+    { kind: 'hoursClash' },
+    { kind: 'tooFar', walkMinutes: 450 },
+  ]);
+  expect(leftOutPlacesOf(tripTo(LINE, { startTime: '14:30' }))).toMatchObject([
+    { place: { id: 'c' }, detail: { kind: 'needsDaylight', minutes: 21 } },
+  ]);
+});
+
+describe('one more place', () => {
+  test.each([
+    ['09:00', placeAt('x', 40), { kind: 'fits', addedMinutes: 55 }],
+    ['09:00', SHUT, { kind: 'closed' }],
+    ['14:00', placeAt('x', 40, { rank: 9 }), { kind: 'wontFit', reason: 'daylight' }],
+    ['14:00', placeAt('x', 15), { kind: 'pushesOut', places: [LINE[2]] }],
+  ])('has its cost, and the plan that liking it makes (%#)', (startTime, place: Place, cost) => {
+    const request = requestFor(LINE, { startTime });
+    expect(finish(costOfPlace(request, tripTo(LINE, { startTime }), wishFor(place)))).toEqual({
+      cost,
+      trip: tripTo([...LINE, place], { startTime }),
+    });
+  });
+
+  test('is on the way only when it is close, open and has room', () => {
+    const candidates = [
+      ...LINE,
+      SHUT,
+      placeAt('far', 60),
+      placeAt('beyond', 37, { rank: 8 }),
+      placeAt('passed', 15, { rank: 9 }),
+    ];
+    const suggested = (trip: Trip) =>
+      finish(suggestOnYourWay(trip, candidates)).map(found => [
+        found.place.id,
+        found.detourMinutes,
+      ]);
+    expect(suggested(tripTo(LINE))).toEqual([
+      ['beyond', 7],
+      ['passed', 0],
+    ]);
+    expect(suggested(tripTo(LINE, { startTime: '14:00' }))).toEqual([]);
+  });
+});
+
+describe('fixes', () => {
+  const fixesFor = (trip: Trip, context = CONTEXT) => finish(findFixes(trip, context));
+  const tight = tripTo(LINE, { startTime: '14:30' });
+
+  test('an earlier start is the latest that works, and never in the past', () => {
+    expect(fixesFor(tight)).toMatchObject([
+      { kind: 'startEarlier', startTime: '14:05', allFit: true, gained: [{ id: 'c' }] },
+    ]);
+    expect(fixesFor(tight, { now: romeTime('14:06') })).toEqual([]);
+  });
+
+  test('a saved order is kept', () => {
+    const stops = [...tight.stops].reverse();
+    const [fix] = fixesFor(savedAndStarting({ ...tight, stops }, '14:30'));
+    expect([orderOf(fix.trip).replace(/c | c/, ''), fix.trip.wontFit]).toEqual(['b a', []]);
+  });
+
+  test('another day is the first on which the museum is open', () => {
+    expect(fixesFor(tripTo([...LINE, SHUT]))).toMatchObject([
+      { kind: 'otherDay', date: '2027-01-08', allFit: true },
+    ]);
+  });
+
+  test('a later start reaches the viewpoint for sunset, unless a stop would be shut', () => {
+    const view = placeAt('view', 40, { kind: 'viewpoint' });
+    expect(fixesFor(tripTo([...LINE, view]))).toMatchObject([
+      { kind: 'catchSunset', startTime: '13:25' },
+    ]);
+    expect(fixesFor(tripTo([placeAt('a', 5, { hours: daily('09:00', '12:00') }), view]))).toEqual(
+      [],
+    );
+  });
+
+  test('every fix is what making that edit by hand gives, and loses no stop', () => {
+    const kinds = new Set();
+    for (let seed = 0; seed < 60; seed++) {
+      const trip = finish(planTrip(generatedDay(seed, 5 + (seed % 5)).request));
+      for (const fix of fixesFor(trip, { now: 0 })) {
+        const { date, startTime } = fix.trip;
+        expect(finish(changeDay(trip, { date, startTime }, { now: 0 }))).toEqual(fix.trip);
+        expect(orderOf(fix.trip).split(' ')).toEqual(
+          expect.arrayContaining(orderOf(trip).split(' ')),
+        );
+        expect(warningsOf(fix.trip)).toEqual([]);
+        kinds.add(fix.kind);
+      }
+    }
+    expect(kinds.size).toBe(3);
+  });
+});

@@ -1,0 +1,104 @@
+import {
+  addLunchBreak,
+  finish,
+  moveStop,
+  replanFromHere,
+  retimeFromHere,
+  routePointsOf,
+  timelineOf,
+  toTimestamp,
+  type Trip,
+} from '..';
+import { daily } from '../../test/fixtures';
+import {
+  arrivalsOf,
+  CONTEXT,
+  northBy,
+  orderOf,
+  placeAt,
+  romeTime,
+  tripTo,
+} from '../../test/plannedTrips';
+
+const planned = tripTo([
+  placeAt('a', 10),
+  placeAt('b', 20),
+  placeAt('c', 30, { rank: 40 }),
+  placeAt('d', 40),
+  placeAt('e', 50, { hours: daily('09:00', '16:00') }),
+]);
+const at = (clock: string, date?: string) => ({ now: romeTime(clock, date) });
+const marked = (trip: Trip, marks: Record<string, object>): Trip => ({
+  ...trip,
+  state: 'active',
+  stops: trip.stops.map(stop => ({ ...stop, ...marks[stop.placeId] })),
+});
+const reached = (clock: string) => ({ arrivedAt: toTimestamp(romeTime(clock)) });
+
+test('Go re-times from here and now, in the same order', () => {
+  const trip = retimeFromHere(planned, northBy(45), at('10:00', '2027-01-05'));
+  expect(trip).toMatchObject({
+    date: '2027-01-05',
+    startTime: '10:00',
+    start: { kind: 'position' },
+  });
+  expect([orderOf(trip), arrivalsOf(trip)]).toEqual(['a b c d e', '10:35 11:30 12:25 13:20 14:15']);
+});
+
+test.each([
+  ['no fix', null],
+  ['a fix in another city', { lat: 48.85, lon: 2.35 }],
+  ['a fix a few steps away', northBy(0.5)],
+])('Go with %s keeps the start', (_, position) => {
+  expect(retimeFromHere(planned, position, at('10:00')).start).toEqual(planned.start);
+});
+
+test('the timeline follows on from a late arrival', () => {
+  const { stops } = timelineOf(marked(planned, { a: reached('10:00') }));
+  expect(stops.slice(0, 2).map(stop => [stop.arrival.clock, stop.isBehind])).toEqual([
+    ['10:00', true],
+    ['10:55', false],
+  ]);
+});
+
+test('running late drops the least, and leaves the past alone', () => {
+  const late = {
+    ...marked(planned, { a: reached('13:00'), b: { skipped: true } }),
+    guidedStopsUsed: 2,
+  };
+  const { trip, changes } = finish(replanFromHere(late, northBy(35), at('14:45')));
+  expect(orderOf(trip)).toBe('a b e d');
+  expect(changes).toMatchObject({
+    dropped: [{ id: 'c' }],
+    added: [],
+    reordered: true,
+    isSame: false,
+  });
+  expect(trip.stops.slice(0, 2)).toEqual(late.stops.slice(0, 2));
+  expect(trip).toMatchObject({ guidedStopsUsed: 2, startTime: '09:00', state: 'active' });
+  expect(routePointsOf(trip)).toEqual([35, 50, 40].map(northBy));
+  expect(moveStop(trip, 0, 3, CONTEXT)).toBe(trip);
+  expect(orderOf(moveStop(trip, 3, 0, CONTEXT))).toBe('a b d e');
+});
+
+test('a walker who is on time is told that nothing changes', () => {
+  const onTime = marked(planned, { a: reached('09:10') });
+  expect(finish(replanFromHere(onTime, northBy(10), at('09:55'))).changes.isSame).toBe(true);
+});
+
+test('a stop reached out of turn leaves the others still to come', () => {
+  const trip = retimeFromHere(marked(planned, { c: reached('09:30') }), null, at('10:15'));
+  expect([orderOf(trip), trip.stops[1].plannedArrival]).toEqual(['c a b d e', '10:35']);
+});
+
+test('a lunch that there has been time for is not planned again', () => {
+  const lunch = finish(
+    addLunchBreak(tripTo([placeAt('a', 10), placeAt('b', 20)], { startTime: '11:10' }), CONTEXT),
+  );
+  const trip = marked(moveStop(lunch, orderOf(lunch).split(' ').indexOf('break'), 1, CONTEXT), {
+    a: reached('11:20'),
+  });
+  const nextArrival = (clock: string) =>
+    retimeFromHere(trip, null, at(clock)).stops[2].plannedArrival;
+  expect(['12:05', '13:10'].map(nextArrival)).toEqual(['13:15', '13:20']);
+});

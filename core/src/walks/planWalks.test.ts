@@ -1,0 +1,85 @@
+import {
+  bestOrder,
+  BUILT_IN_CITIES,
+  finish,
+  loadStarterDeck,
+  planWalks,
+  timelineOf,
+  WALK_THEMES,
+  type Place,
+} from '..';
+import { daily } from '../../test/fixtures';
+import { CONTEXT, placeAt, requestFor, warningsOf } from '../../test/plannedTrips';
+
+const walksOf = (places: Place[], fields = {}) =>
+  finish(
+    planWalks({
+      ...requestFor([], fields),
+      places,
+      identify: theme => ({ id: theme, name: theme }),
+    }),
+  );
+
+test.each(BUILT_IN_CITIES.map(city => [city.id, city]))(
+  '%s has six walks that fit, in January and June',
+  async (id, city) => {
+    const places = await loadStarterDeck(id);
+    for (const date of ['2027-01-13', '2027-06-16']) {
+      const walks = walksOf(places, { city, date });
+      expect(walks.filter(walk => walk.trip).map(walk => walk.theme)).toEqual(WALK_THEMES);
+      for (const { theme, trip } of walks) {
+        const { totals } = timelineOf(trip);
+        expect(trip).toMatchObject({ source: 'walk', theme, wontFit: [] });
+        expect(trip.places.every(place => place.themes.includes(theme))).toBe(true);
+        expect(warningsOf(trip)).toEqual([]);
+        expect(totals.places).toBeGreaterThanOrEqual(2);
+        expect(totals.minutes).toBeLessThanOrEqual(8 * 60);
+        expect(totals.meters).toBeLessThanOrEqual(12_000);
+      }
+    }
+  },
+);
+
+test('Essentials and Beyond the classics share no stop', () => {
+  const places = Array.from({ length: 14 }, (_, n) =>
+    placeAt(`p${n}`, n, { rank: n + 1, themes: ['essentials', 'beyond'] }),
+  );
+  const [essentials, beyond] = walksOf(places).map(walk =>
+    walk.trip?.places.map(place => place.rank),
+  );
+  expect([essentials, beyond]).toEqual([
+    [1, 2, 3, 4, 5, 6, 7, 8, 9, 10],
+    [11, 12, 13, 14],
+  ]);
+});
+
+test('a theme without two places, or without two open, says which', () => {
+  const hours = daily('09:00', '18:00').filter(rule => rule.weekday !== 3);
+  const walks = walksOf([
+    placeAt('a', 5, { themes: ['essentials', 'museums'] }),
+    placeAt('b', 5, { themes: ['museums'], hours }),
+  ]);
+  expect(walks[0]).toEqual({ theme: 'essentials', trip: null, reason: 'tooFewPlaces' });
+  expect(walks[2]).toEqual({ theme: 'museums', trip: null, reason: 'notThatDay' });
+});
+
+test('a walk has no long trek or long wait for one more stop', () => {
+  const themes = ['essentials'];
+  const [{ trip }] = walksOf([
+    placeAt('a', 5, { themes }),
+    placeAt('b', 10, { themes }),
+    placeAt('remote', -100, { themes, rank: 9, hours: daily('11:00', '19:00') }),
+    placeAt('afternoon', 12, { themes, rank: 9, hours: daily('15:00', '19:00') }),
+  ]);
+  expect(trip.places.map(place => place.id)).toEqual(['a', 'b']);
+});
+
+test("planning a walk again doesn't stretch it to end on a viewpoint", () => {
+  const themes = ['essentials'];
+  const places = [40, 80, 120].map(minutes => placeAt(`p${minutes}`, minutes, { themes }));
+  const [{ trip }] = walksOf([placeAt('view', 0, { themes, kind: 'viewpoint' }), ...places]);
+  expect(timelineOf(finish(bestOrder(trip, CONTEXT))).totals).toMatchObject({
+    places: 4,
+    walkMinutes: 120,
+  });
+});

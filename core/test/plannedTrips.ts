@@ -1,0 +1,42 @@
+import {
+  cityInstant,
+  finish,
+  planTrip,
+  timelineOf,
+  wishFor,
+  type Place,
+  type Trip,
+  type TripRequest,
+} from '../src';
+import { makePlace, ROME } from './fixtures';
+
+/** A Wednesday, on which the sun sets on Rome at 16:54. */
+export const DATE = '2027-01-06';
+export const romeTime = (clock: string, date = DATE) => cityInstant(date, clock, ROME.timezone);
+export const CONTEXT = { now: romeTime('20:00', '2027-01-01') };
+
+/** The point that is an estimated `minutes` due north of Rome's centre, or south when negative. */
+export const northBy = (minutes: number) => ({ lat: ROME.lat + minutes * 0.000553, lon: ROME.lon });
+
+export const placeAt = (id: string, minutes: number, fields = {}) =>
+  makePlace(id, { ...northBy(minutes), ...fields });
+
+export const requestFor = (places: Place[], fields: Partial<TripRequest> = {}): TripRequest => ({
+  ...CONTEXT,
+  id: 'trip',
+  name: 'A day',
+  city: ROME,
+  date: DATE,
+  startTime: '09:00',
+  wishes: places.map(place => wishFor(place)),
+  ...fields,
+});
+
+export const tripTo = (places: Place[], fields: Partial<TripRequest> = {}) =>
+  finish(planTrip(requestFor(places, fields)));
+
+export const orderOf = (trip: Trip) => trip.stops.map(stop => stop.placeId ?? 'break').join(' ');
+export const arrivalsOf = (trip: Trip) => trip.stops.map(stop => stop.plannedArrival).join(' ');
+export const reasonsOf = (trip: Trip) =>
+  Object.fromEntries(trip.wontFit.map(left => [left.placeId, left.reason]));
+export const warningsOf = (trip: Trip) => timelineOf(trip).stops.flatMap(stop => stop.warnings);
