@@ -1,0 +1,32 @@
+import { button, goOffline, goOnline, press, text } from './support/app';
+import { expect, test } from './support/test';
+
+test('acceptance 9: searching "Москва" lists Moscow, Russia', async ({ page }) => {
+  await page.goto('/');
+  const answered = page.waitForResponse(/\/cities\/search/);
+  await page.getByRole('searchbox').fill('Москва');
+  expect((await (await answered).json())[0]).toMatchObject({ name: 'Moscow', country: 'Russia' });
+  await expect(button(page, 'Moscow, Russia')).toContainText('Москва');
+});
+
+test('a searched city opens, says when its places cannot be had, and is remembered', async ({
+  page,
+}) => {
+  await page.route('**/cities/*/places', route => route.fulfill({ status: 503 }));
+  await page.goto('/');
+  await page.getByRole('searchbox').fill('cambridge, uk');
+  await button(page, 'Cambridge, United Kingdom').first().click();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Cambridge, United Kingdom')).toBeVisible();
+});
+
+test('search says when it has no connection or no result', async ({ page }) => {
+  await page.goto('/');
+  await goOffline(page);
+  await page.getByRole('searchbox').fill('Qqxzzy');
+  await expect(text(page, 'Search needs a connection')).toBeVisible();
+  await goOnline(page);
+  await press(page, 'Try again');
+  await expect(text(page, 'No city found')).toBeVisible();
+});

@@ -1,0 +1,24 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchStore, renderApp } from '../../../test/renderApp';
+import { savedTrip } from '../../../test/savedTrip';
+import { tripChanged } from '../../store/trips/tripsSlice';
+
+test('trips are grouped by city, the one under way first, and drafts stay out', async () => {
+  const store = await launchStore();
+  for (const trip of [
+    await savedTrip('a', 'rome', { state: 'completed' }),
+    await savedTrip('b', 'paris', { state: 'active' }),
+    await savedTrip('c', 'rome', { date: '2027-02-01' }),
+    await savedTrip('d', 'kyoto', { state: 'draft' }),
+  ]) {
+    store.dispatch(tripChanged(trip));
+  }
+  await renderApp({ store });
+  fireEvent.press(screen.getByRole('tab', { name: 'Trips' }));
+  const rows = await screen.findAllByLabelText(/^A day in/);
+  expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+    'A day in Paris, Wed 6 Jan · 3 stops, Under way',
+    'A day in Rome, Mon 1 Feb · 3 stops, Saved',
+    'A day in Rome, Wed 6 Jan · 3 stops, Completed',
+  ]);
+});
