@@ -10,3 +10,4 @@ export * from './routing';
 export type { StopNote, StopWarning } from './stopNotes';
 export * from './timeline';
 export * from './underWay';
+export * from './restorePlan';

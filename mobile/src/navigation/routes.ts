@@ -12,6 +12,7 @@ export type RootRoutes = {
   Shortlist: { cityId: string };
   Walks: { cityId: string };
   DayPlan: { tripId: string };
+  PickStart: { tripId: string };
   Navigation: { tripId: string };
   Recap: { tripId: string };
   Paywall: { reason: PaywallReason };

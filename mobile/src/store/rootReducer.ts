@@ -8,6 +8,7 @@ import { locationSlice } from './location/locationSlice';
 import { mapSlice } from './map/mapSlice';
 import { routingSlice } from './routing/routingSlice';
 import { storiesSlice } from './stories/storiesSlice';
+import { planningSlice } from './planning/planningSlice';
 import { tripsSlice } from './trips/tripsSlice';
 
 const slices = combineSlices(
@@ -20,6 +21,7 @@ const slices = combineSlices(
   mapSlice,
   routingSlice,
   storiesSlice,
+  planningSlice,
   tripsSlice,
 );
 

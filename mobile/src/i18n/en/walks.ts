@@ -1,1 +1,33 @@
-export const walks = {} as const;
+export const walks = {
+  title: 'Ready-made walks',
+  subtitle: '{{city}} · they use none of your likes',
+  tripName: '{{theme}} in {{city}}',
+  day: '{{date}} from {{clock}}',
+  changeDay: 'Change the day: {{day}}',
+  planning: 'Planning this walk',
+  theme: {
+    essentials: 'Essentials',
+    beyond: 'Beyond the classics',
+    museums: 'Museums and galleries',
+    history: 'History and monuments',
+    sacred: 'Sacred places',
+    parks: 'Parks and viewpoints',
+  },
+  mood: {
+    essentials: 'For a first day',
+    beyond: 'For the second',
+    museums: 'For a day indoors',
+    history: 'For the long story',
+    sacred: 'For a quieter day',
+    parks: 'For the open air',
+  },
+  tooFewPlaces: '{{city}} has fewer than two places of this kind in its guide.',
+  notThatDay: 'Fewer than two of its places are open and in daylight then.',
+  tryAnotherDay: 'Try another day',
+  loading: 'Gathering places',
+  noPlaces: {
+    title: 'No places to walk yet',
+    unreachable: "This city's places need a connection the first time.",
+    none: 'The guide lists no places for this city.',
+  },
+} as const;

@@ -1,0 +1,18 @@
+import type { Trip } from '../model/trip';
+import { isStopDone } from './agenda';
+
+const progressOf = ({ startedAt, endedAt, guidedStopsUsed, stops }: Trip): string =>
+  JSON.stringify([
+    startedAt,
+    endedAt,
+    guidedStopsUsed,
+    stops.filter(isStopDone).map(({ placeId, arrivedAt }) => [placeId, arrivedAt]),
+  ]);
+
+/** Undo takes back a plan, never a step that was walked since. */
+export const canRestorePlan = (trip: Trip, earlier: Trip): boolean =>
+  progressOf(trip) === progressOf(earlier);
+
+/** The `earlier` version of a trip's plan. A trip that was saved since stays saved. */
+export const restorePlan = (trip: Trip, earlier: Trip): Trip =>
+  canRestorePlan(trip, earlier) ? { ...earlier, state: trip.state, recap: trip.recap } : trip;

@@ -1,0 +1,88 @@
+import { expect, type Page } from '@playwright/test';
+import {
+  findBuiltInCity,
+  finish,
+  placeFromStarter,
+  planTrip,
+  wishFor,
+  type Place,
+  type Trip,
+  type TripRequest,
+} from '@walkday/core';
+import romeDeck from '../../../core/data/decks/rome.json';
+import { button, openTab, restartWith } from './app';
+import { MORNING } from './test';
+
+/** Six places that fit a January day in Rome, ending at a viewpoint. */
+export const SIX_IN_ROME = [
+  'Pantheon',
+  'Piazza Navona',
+  'Capitoline Museums',
+  'Colosseum',
+  'Trastevere',
+  'Janiculum Terrace',
+];
+
+/** A saved trip through `places`, planned for 09:00 on the test's day. */
+export function savedTrip(places: Place[], request: Partial<TripRequest> = {}): Trip {
+  const search = planTrip({
+    id: 'trip',
+    name: 'A day in Rome',
+    city: findBuiltInCity('rome')!,
+    date: '2027-01-06',
+    startTime: '09:00',
+    wishes: places.map(place => wishFor(place)),
+    now: MORNING.getTime(),
+    ...request,
+  });
+  return { ...finish(search), state: 'saved' };
+}
+
+export function romeTrip(titles = SIX_IN_ROME, request: Partial<TripRequest> = {}) {
+  const deck = romeDeck.map(record => placeFromStarter('rome', record));
+  return savedTrip(
+    titles.map(title => deck.find(place => place.title === title)!),
+    request,
+  );
+}
+
+/** Stores a trip, and opens its Day Plan from the Trips tab. */
+export async function openPlan(page: Page, trip: Trip) {
+  await restartWith(page, { [`trip/${trip.id}`]: trip });
+  await reopenPlan(page, trip.name);
+}
+
+export async function reopenPlan(page: Page, name: string) {
+  await openTab(page, 'Trips');
+  await button(page, new RegExp(`^${name}`)).click();
+  await expect(part(page, 'plan-sunset')).toBeVisible();
+}
+
+export const part = (page: Page, testId: string) =>
+  page.getByTestId(testId).filter({ visible: true });
+
+export const stopRow = (page: Page, title: string) =>
+  part(page, 'plan-stop').filter({ has: page.getByText(title, { exact: true }) });
+
+export const stopTitles = (page: Page) => part(page, 'plan-stop-title');
+
+export const stopTimes = (page: Page) => part(page, 'plan-stop-time');
+
+export const openStop = (page: Page, title: string) =>
+  stopRow(page, title).getByTestId('plan-stop-title').click();
+
+/** Presses on a stop's handle and leaves the mouse down. Gives where that was. */
+export async function holdStop(page: Page, title: string) {
+  const handle = stopRow(page, title).getByTestId('drag-handle');
+  await handle.hover();
+  const { x, y, width, height } = (await handle.boundingBox())!;
+  await page.mouse.down();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Drags one stop over another and leaves the mouse down. */
+export async function dragStopOver(page: Page, title: string, other: string) {
+  const { x } = await holdStop(page, title);
+  const { y, height } = (await stopRow(page, other).boundingBox())!;
+  await page.mouse.move(x, y + height / 2, { steps: 12 });
+}

@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import { timelineOf, type Place, type Trip } from '@walkday/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { formatDate, joinFacts } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectEarlierVersion } from '../../store/planning/planningSlice';
+import { selectWalkTimes } from '../../store/routing/routingSlice';
+import { spacing } from '../../theme';
+import { LeaveGuard } from './LeaveGuard';
+import { PlanActions } from './PlanActions';
+import { PlanSummary } from './PlanSummary';
+import { PlanTools } from './PlanTools';
+import { RunningLateCard } from './RunningLateCard';
+import { PlanSheets, type OpenSheet } from './sheets/PlanSheets';
+import { Timeline } from './timeline/Timeline';
+import { useAutoScroll } from './timeline/useAutoScroll';
+import { useFixes } from './useFixes';
+import { usePlanEdits } from './usePlanEdits';
+import { WontFit } from './WontFit';
+
+export function DayPlan({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const { edits, isPlanning } = usePlanEdits(trip.id);
+  const walkTimes = useAppSelector(state => selectWalkTimes(state, trip.cityId));
+  const canUndo = useAppSelector(state => selectEarlierVersion(state, trip.id) !== undefined);
+  const timeline = useMemo(() => timelineOf(trip), [trip]);
+  const { frameRef, scroller, scrollProps } = useAutoScroll();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [isDragging, setDragging] = useState(false);
+  const isFocused = useIsFocused();
+
+  const isOver = trip.state === 'completed';
+  const isUnderWay = trip.state === 'active';
+  const isAhead = !isOver && !isUnderWay;
+  const fixes = useFixes(trip, walkTimes, !isAhead || !isFocused || isDragging || isPlanning);
+
+  const open = useMemo(
+    () => ({
+      day: () => setSheet({ kind: 'day' }),
+      start: () => setSheet({ kind: 'start' }),
+      rename: () => setSheet({ kind: 'rename' }),
+      replan: () => setSheet({ kind: 'replan' }),
+      story: (place: Place) => setSheet({ kind: 'story', place }),
+      visit: (place: Place | null) => setSheet({ kind: 'visit', place }),
+    }),
+    [],
+  );
+
+  const subtitle = joinFacts(formatDate(trip.date), t('plan.from', { clock: trip.startTime }));
+  return (
+    <Screen
+      header={
+        <Header title={trip.name} subtitle={subtitle}>
+          {canUndo && <IconButton icon="undo" label={t('plan.undo')} onPress={edits.undo} />}
+          {!isOver && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('plan.rename.action')}
+              onPress={open.rename}
+            />
+          )}
+        </Header>
+      }>
+      <View ref={frameRef} collapsable={false} style={styles.frame}>
+        <Animated.ScrollView
+          {...scrollProps}
+          testID="plan-scroll"
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.content}>
+          <PlanSummary trip={trip} timeline={timeline} isPlanning={isPlanning} />
+          {isUnderWay && (
+            <RunningLateCard trip={trip} walkTimes={walkTimes} onReplan={open.replan} />
+          )}
+          {!isOver && (
+            <PlanTools trip={trip} edits={edits} onDay={isAhead ? open.day : undefined} />
+          )}
+          <Timeline
+            trip={trip}
+            walkTimes={walkTimes}
+            fixes={fixes}
+            edits={edits}
+            scroller={scroller}
+            onDragging={setDragging}
+            onEditStart={isAhead ? open.start : undefined}
+            onOpenStop={open.visit}
+            onStory={open.story}
+          />
+          {!isOver && (
+            <WontFit
+              trip={trip}
+              walkTimes={walkTimes}
+              fixes={fixes}
+              edits={edits}
+              onOpen={open.visit}
+            />
+          )}
+        </Animated.ScrollView>
+      </View>
+      <PlanActions trip={trip} isEmpty={timeline.totals.places === 0} isPlanning={isPlanning} />
+      {sheet && <PlanSheets sheet={sheet} trip={trip} edits={edits} onChange={setSheet} />}
+      <LeaveGuard tripId={trip.id} isNeeded={trip.state === 'draft' && canUndo} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,114 @@
+import type { Timeline, Trip } from '@walkday/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { RoutePreview } from '../../components/RouteMap';
+import { Text } from '../../components/Text';
+import { formatDistance, formatDuration, t as translate } from '../../i18n';
+import { colors, radii, spacing } from '../../theme';
+import { Readiness } from './Readiness';
+
+interface Total {
+  value: string;
+  label: string;
+  isWarning?: boolean;
+}
+
+function stopsTotal(trip: Trip, { stops, totals }: Timeline): Total {
+  const value = translate('common.stops', { count: totals.places });
+  const visited = stops.filter(({ stop, place }) => place && stop.arrivedAt).length;
+  const warned = stops.filter(stop => stop.warnings.length > 0).length;
+  if (trip.state === 'completed' || visited > 0) {
+    return { value, label: translate('plan.totals.done', { count: visited }) };
+  }
+  if (warned > 0) {
+    return { value, label: translate('plan.totals.warnings', { count: warned }), isWarning: true };
+  }
+  const count = trip.wontFit.length;
+  return count > 0
+    ? { value, label: translate('plan.totals.wontFit', { count }), isWarning: true }
+    : { value, label: translate('plan.totals.allFit') };
+}
+
+interface PlanSummaryProps {
+  trip: Trip;
+  timeline: Timeline;
+  isPlanning: boolean;
+}
+
+/** The map and the day's totals. */
+export const PlanSummary = memo(function Summary({ trip, timeline, isPlanning }: PlanSummaryProps) {
+  const { t } = useTranslation();
+  const { places, meters, walkMinutes, minutes, finish, spareMinutes } = timeline.totals;
+  if (places === 0) {
+    return (
+      <EmptyState
+        icon="weather-sunset"
+        title={t('plan.empty.title')}
+        body={t(trip.wontFit.length > 0 ? 'plan.empty.nothingFits' : 'plan.empty.allRemoved')}
+      />
+    );
+  }
+  const totals: Total[] = [
+    stopsTotal(trip, timeline),
+    {
+      value: formatDistance(meters),
+      label: t('plan.totals.onFoot', { duration: formatDuration(walkMinutes) }),
+    },
+    {
+      value: formatDuration(Math.max(minutes, 0)),
+      label: t('plan.totals.finish', { clock: finish.clock }),
+      isWarning: spareMinutes < 0,
+    },
+  ];
+  return (
+    <View style={styles.card}>
+      <View role="group" aria-label={t('plan.map', { count: places })} style={styles.map}>
+        <RoutePreview trip={trip} />
+        {isPlanning && (
+          <ActivityIndicator
+            aria-label={t('plan.working')}
+            color={colors.accent}
+            style={styles.busy}
+          />
+        )}
+      </View>
+      <View testID="plan-totals" style={styles.totals}>
+        {totals.map(({ value, label, isWarning }, index) => (
+          <View key={index} accessible style={styles.total}>
+            <Text variant="name" maxScale={1.5} style={styles.value}>
+              {value}
+            </Text>
+            <Text variant="caption" color={isWarning ? 'accent' : 'muted'}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {trip.state !== 'completed' && <Readiness trip={trip} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  map: { height: 164, backgroundColor: colors.sunken },
+  busy: { position: 'absolute', top: spacing.md, right: spacing.md },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  total: { flexGrow: 1 },
+  value: { fontSize: 19, lineHeight: 24 },
+});

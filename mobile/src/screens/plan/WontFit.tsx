@@ -1,0 +1,123 @@
+import {
+  leftOutPlacesOf,
+  type Place,
+  type Trip,
+  type TripFix,
+  type WalkTimes,
+} from '@walkday/core';
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, spacing } from '../../theme';
+import type { PlanEdits } from './usePlanEdits';
+import { fixText, leftOutText } from './wording';
+
+const FIRST_SHOWN = 5;
+
+interface WontFitProps {
+  trip: Trip;
+  walkTimes: WalkTimes;
+  fixes: readonly TripFix[];
+  edits: PlanEdits;
+  onOpen: (place: Place) => void;
+}
+
+/** The places left out, each with its reason, and the changes of day that would bring them in. */
+export const WontFit = memo(function LeftOut({
+  trip,
+  walkTimes,
+  fixes,
+  edits,
+  onOpen,
+}: WontFitProps) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = useMemo(
+    () =>
+      leftOutPlacesOf(
+        showsAll ? trip : { ...trip, wontFit: trip.wontFit.slice(0, FIRST_SHOWN) },
+        walkTimes,
+      ),
+    [showsAll, trip, walkTimes],
+  );
+  const offers = fixes.filter(fix => fix.kind !== 'catchSunset');
+  if (shown.length === 0 && offers.length === 0) {
+    return null;
+  }
+  return (
+    <View testID="wont-fit" style={styles.card}>
+      <Text role="heading" variant="eyebrow" color="accent">
+        {t(shown.length > 0 ? 'plan.wontFit.title' : 'plan.wontFit.fixTitle')}
+      </Text>
+      {shown.map(({ place, detail }) => (
+        <View key={place.id} testID="left-out" style={styles.row}>
+          <Touchable onPress={() => onOpen(place)} style={styles.words}>
+            <Text variant="name" maxScale={1.5}>
+              {place.title}
+            </Text>
+            <Text variant="detail" color="muted">
+              {leftOutText(detail, trip.date)}
+            </Text>
+          </Touchable>
+          <Button
+            compact
+            variant="soft"
+            label={t('plan.wontFit.keep')}
+            aria-label={t('plan.wontFit.keepPlace', { title: place.title })}
+            onPress={() => edits.keepAnyway(place.id)}
+            style={styles.keep}
+          />
+        </View>
+      ))}
+      {shown.length < trip.wontFit.length && (
+        <Button
+          compact
+          variant="quiet"
+          label={t('plan.wontFit.showAll', { count: trip.wontFit.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {/* Last, since they arrive later and must not move a button from under a finger. */}
+      {offers.map(fix => (
+        <Touchable key={fix.kind} onPress={() => edits.applyFix(fix)} style={styles.fix}>
+          <Icon
+            name={fix.kind === 'otherDay' ? 'calendar-arrow-right' : 'weather-sunset-up'}
+            color="accentDeep"
+          />
+          <Text variant="label" color="accentDeep" style={styles.fixText}>
+            {fixText(fix)}
+          </Text>
+          <Icon name="chevron-right" color="accentDeep" />
+        </Touchable>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, justifyContent: 'center' },
+  keep: { paddingHorizontal: spacing.md },
+  fix: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.accentSoft,
+  },
+  fixText: { flex: 1 },
+});

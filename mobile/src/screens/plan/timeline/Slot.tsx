@@ -1,0 +1,46 @@
+import { memo, useEffect, type ReactNode } from 'react';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { durations, easing } from '../../../theme';
+import type { DragControls } from './useStopDrag';
+
+export const GLIDE = { duration: durations.tab, easing };
+
+interface SlotProps {
+  rowKey: string;
+  top: number;
+  /** False while rows are first being measured, when a new `top` is a correction and not a move. */
+  glides: boolean;
+  raised: boolean;
+  drag: DragControls;
+  onHeight: (rowKey: string, height: number) => void;
+  children: ReactNode;
+}
+
+/**
+ * Holds one row at `top`. Rows are placed by transform alone, so a drop changes no layout and can't
+ * flicker, and every new order glides into place.
+ */
+export const Slot = memo(function RowSlot(props: SlotProps) {
+  const { rowKey, top, glides, raised, onHeight, children } = props;
+  const { heldKey, heldTop } = props.drag;
+  const restingTop = useSharedValue(top);
+  useEffect(() => {
+    restingTop.set(glides ? withTiming(top, GLIDE) : top);
+  }, [glides, restingTop, top]);
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateY: heldKey.get() === rowKey ? heldTop.get() : restingTop.get() }],
+  }));
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+    onHeight(rowKey, nativeEvent.layout.height);
+  return (
+    <Animated.View onLayout={onLayout} style={[styles.slot, raised && styles.raised, position]}>
+      {children}
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { position: 'absolute', top: 0, left: 0, right: 0 },
+  raised: { zIndex: 1 },
+});

@@ -1,0 +1,152 @@
+import type { Clock, Place } from '@walkday/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { colors, radii, shadows, spacing } from '../../../theme';
+import { titleOf } from '../wording';
+import { ClockCell } from './ClockCell';
+import { COLUMN_GAP, RAIL_WIDTH, ROW_INSET } from './columns';
+import { DragHandle } from './DragHandle';
+import { StopPin, type PinTone } from './StopPin';
+import type { DragControls } from './useStopDrag';
+
+export const STOP_HEIGHT = RAIL_WIDTH + 2 * spacing.xs;
+
+const KEY_PREFIX = 'stop:';
+export const stopKey = (placeId: string | null): string => KEY_PREFIX + (placeId ?? '');
+export const placeIdOfKey = (key: string): string | null => key.slice(KEY_PREFIX.length) || null;
+
+/** Plain values, so that a step of a drag redraws only the rows whose words change. */
+interface StopRowProps {
+  place: Place | null;
+  number: number | null;
+  tone: PinTone;
+  clock: Clock;
+  details: string;
+  /** One to a line. */
+  warnings: string;
+  /** What the move costs, while this row is being dragged. */
+  cost: string | null;
+  /** Null for a stop that can't move. */
+  drag: DragControls | null;
+  onPress: (place: Place | null) => void;
+  onStory: (place: Place) => void;
+  onMove: (placeId: string | null, steps: number) => void;
+}
+
+export const StopRow = memo(function Stop(props: StopRowProps) {
+  const { place, number, tone, clock, details, warnings, cost, drag } = props;
+  const { t } = useTranslation();
+  const title = titleOf(place);
+  const placeId = place?.id ?? null;
+  const name = number ? t('plan.timeline.stop', { number, title }) : title;
+  const pin = <StopPin place={place} number={number} tone={tone} />;
+  const moves = drag && {
+    accessibilityActions: [
+      { name: 'moveUp', label: t('plan.stop.moveUp') },
+      { name: 'moveDown', label: t('plan.stop.moveDown') },
+    ],
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+      props.onMove(placeId, nativeEvent.actionName === 'moveUp' ? -1 : 1),
+  };
+  const words = (
+    <>
+      <Text testID="plan-stop-title" variant="name" maxScale={1.5}>
+        {title}
+      </Text>
+      <Text variant="detail" color="muted" maxScale={1.7}>
+        {details}
+      </Text>
+      {warnings !== '' && (
+        <View style={styles.warning}>
+          <Text variant="caption" color="accentDeep" style={styles.bold}>
+            {warnings}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View testID="plan-stop" style={[styles.row, cost !== null && styles.lifted]}>
+      <View aria-hidden testID="plan-stop-time" style={styles.clock}>
+        <ClockCell clock={clock} color={warnings ? 'accent' : 'ink'} />
+      </View>
+      <View>
+        {place ? (
+          <Touchable
+            aria-label={t('plan.timeline.story', { title })}
+            onPress={() => props.onStory(place)}>
+            {pin}
+          </Touchable>
+        ) : (
+          pin
+        )}
+        <View style={[styles.thread, (tone === 'visited' || tone === 'missed') && styles.faint]} />
+      </View>
+      {place || drag ? (
+        <Touchable
+          aria-label={[name, clock, details, warnings].filter(Boolean).join(', ')}
+          onPress={() => props.onPress(place)}
+          style={styles.words}
+          {...moves}>
+          {words}
+        </Touchable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      {drag && <DragHandle rowKey={stopKey(placeId)} drag={drag} />}
+      {cost !== null && (
+        <View testID="drag-cost" style={styles.cost}>
+          <Text variant="caption" color="onAccent" maxScale={1.4} style={styles.bold}>
+            {cost}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    paddingVertical: spacing.xs,
+    paddingLeft: ROW_INSET,
+    borderRadius: radii.md,
+  },
+  lifted: { backgroundColor: colors.card, ...shadows.floating },
+  clock: { height: RAIL_WIDTH, justifyContent: 'center' },
+  // Carries the rail down the side of a row that is taller than its picture.
+  thread: {
+    position: 'absolute',
+    top: RAIL_WIDTH + spacing.xs,
+    bottom: 0,
+    left: RAIL_WIDTH / 2 - 1,
+    width: 2,
+    backgroundColor: colors.accentSoft,
+  },
+  faint: { backgroundColor: colors.hairline },
+  words: { flex: 1, justifyContent: 'center', marginLeft: COLUMN_GAP + 2 },
+  warning: {
+    alignSelf: 'flex-start',
+    marginTop: spacing.xs,
+    paddingVertical: 3,
+    paddingHorizontal: spacing.sm,
+    borderRadius: spacing.sm,
+    backgroundColor: colors.accentSoft,
+  },
+  bold: { fontWeight: '600' },
+  // Above the row, where the finger doesn't cover it.
+  cost: {
+    position: 'absolute',
+    bottom: '100%',
+    right: spacing.md,
+    marginBottom: -spacing.xs,
+    paddingVertical: 5,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.ink,
+  },
+});

@@ -1,0 +1,83 @@
+import type { Clock, DayEnd, TripFix } from '@walkday/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { joinFacts } from '../../../i18n';
+import { colors, sizes, spacing } from '../../../theme';
+import { fixText } from '../wording';
+import { ClockCell } from './ClockCell';
+import { COLUMN_GAP, RAIL_WIDTH, ROW_INSET } from './columns';
+
+const SunsetMark = () => (
+  <Svg width={34} height={34} viewBox="0 0 34 34">
+    <Path d="M8 20a9 9 0 0 1 18 0z" fill={colors.sun} />
+    <Path
+      d="M17 3.5v3.5M6.3 8.3l2.4 2.4M27.7 8.3l-2.4 2.4M2 20h30M8 24.5h18M13 29h8"
+      stroke={colors.sun}
+      strokeWidth={2}
+      strokeLinecap="round"
+    />
+  </Svg>
+);
+
+interface SunsetRowProps {
+  clock: Clock;
+  kind: DayEnd['kind'];
+  fix?: TripFix & { kind: 'catchSunset' };
+  onFix: (fix: TripFix) => void;
+}
+
+export const SunsetRow = memo(function Sunset({ clock, kind, fix, onFix }: SunsetRowProps) {
+  const { t } = useTranslation();
+  return (
+    <View testID="plan-sunset" style={styles.row}>
+      <View style={styles.marker}>
+        <ClockCell clock={clock} />
+        <View aria-hidden style={styles.rail}>
+          <SunsetMark />
+        </View>
+        <Text variant="localName" style={styles.name}>
+          {joinFacts(
+            t(`plan.timeline.dayEnd.${kind}`),
+            kind !== 'sunset' && t('plan.timeline.dayEnds'),
+          )}
+        </Text>
+        <View style={styles.horizon} />
+      </View>
+      {fix && (
+        <Button
+          compact
+          variant="soft"
+          label={t('plan.fix.catchSunset', { clock: fix.startTime })}
+          aria-label={fixText(fix)}
+          onPress={() => onFix(fix)}
+          style={styles.fix}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingHorizontal: ROW_INSET,
+  },
+  marker: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.target,
+  },
+  rail: { width: RAIL_WIDTH, marginRight: COLUMN_GAP, alignItems: 'center' },
+  name: { flexShrink: 1, marginRight: spacing.sm, fontSize: 17, lineHeight: 22 },
+  horizon: { flexGrow: 1, height: 2, borderRadius: 1, backgroundColor: colors.sun },
+  fix: { maxWidth: '100%', paddingHorizontal: spacing.md },
+});

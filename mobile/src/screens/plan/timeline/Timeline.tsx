@@ -1,0 +1,190 @@
+import {
+  moveStop,
+  timelineOf,
+  type Place,
+  type Timeline as TimelineView,
+  type TimelineStop,
+  type Trip,
+  type TripFix,
+  type WalkTimes,
+} from '@walkday/core';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { withTiming } from 'react-native-reanimated';
+import { colors, radii } from '../../../theme';
+import type { PlanEdits } from '../usePlanEdits';
+import { visitText, walkingCostText, warningText } from '../wording';
+import { ROW_INSET } from './columns';
+import { LegRow } from './LegRow';
+import { rowsOf, type Row } from './rows';
+import { GLIDE, Slot } from './Slot';
+import { StartRow } from './StartRow';
+import type { PinTone } from './StopPin';
+import { placeIdOfKey, stopKey, StopRow } from './StopRow';
+import { SunsetRow } from './SunsetRow';
+import type { Scroller } from './useAutoScroll';
+import { useRowLayout } from './useRowLayout';
+import { useStopDrag, type Drag } from './useStopDrag';
+
+interface TimelineProps {
+  trip: Trip;
+  walkTimes?: WalkTimes;
+  fixes: readonly TripFix[];
+  edits: PlanEdits;
+  scroller: Scroller;
+  onDragging: (isDragging: boolean) => void;
+  onEditStart?: () => void;
+  onOpenStop: (place: Place | null) => void;
+  onStory: (place: Place) => void;
+}
+
+/** The day as it would be if the dragged stop were let go here. */
+function previewOf(trip: Trip, { key, steps }: Drag, walkTimes?: WalkTimes): TimelineView {
+  const from = trip.stops.findIndex(stop => stopKey(stop.placeId) === key);
+  return timelineOf(moveStop(trip, from, from + steps, { now: Date.now(), walkTimes }));
+}
+
+export function Timeline(props: TimelineProps) {
+  const { walkTimes, fixes, edits, scroller, onDragging } = props;
+  const { t } = useTranslation();
+  // Routed times may arrive during a drag. They wait, so that no row moves under the finger.
+  const [trip, setTrip] = useState(props.trip);
+  const onDrop = useCallback(
+    ({ key, steps }: Drag) => steps !== 0 && edits.move(placeIdOfKey(key), steps, trip),
+    [edits, trip],
+  );
+  const { drag, controls } = useStopDrag(scroller, onDrop);
+  if (!drag && trip !== props.trip) {
+    setTrip(props.trip);
+  }
+  const timeline = useMemo(() => timelineOf(trip), [trip]);
+  const isDragging = drag !== null;
+  useEffect(() => onDragging(isDragging), [isDragging, onDragging]);
+
+  const shown = useMemo(
+    () => (drag?.steps ? previewOf(trip, drag, walkTimes) : timeline),
+    [drag, timeline, trip, walkTimes],
+  );
+  const restingRows = useMemo(() => rowsOf(timeline, trip.state), [timeline, trip.state]);
+  const rows = shown === timeline ? restingRows : rowsOf(shown, trip.state);
+  const { boxes, height, isMeasured, onHeight } = useRowLayout(rows);
+
+  const isOver = trip.state === 'completed';
+  const movable = isOver ? [] : timeline.stops.filter(stop => !stop.isBehind);
+  const lastHeld = useRef<string | null>(null);
+  useEffect(() => {
+    const { berths, heldKey, heldTop } = controls;
+    if (drag) {
+      lastHeld.current = drag.key;
+      return;
+    }
+    const keys = movable.map(({ stop }) => stopKey(stop.placeId));
+    berths.set(keys.map(key => ({ key, ...boxes.get(key)! })));
+    if (lastHeld.current) {
+      const home = boxes.get(lastHeld.current)?.top ?? 0;
+      lastHeld.current = null;
+      heldTop.set(
+        withTiming(home, GLIDE, landed => {
+          if (landed) {
+            heldKey.set(null);
+          }
+        }),
+      );
+    }
+  });
+
+  const wasMeasured = useRef(false);
+  useEffect(() => {
+    wasMeasured.current = isMeasured;
+  }, [isMeasured]);
+
+  const toneOf = ({ stop, place, number }: TimelineStop): PinTone => {
+    if (stop.arrivedAt) {
+      return 'visited';
+    }
+    if (stop.skipped || isOver) {
+      return 'missed';
+    }
+    return place?.kind === 'viewpoint' && number === shown.totals.places ? 'finale' : 'ahead';
+  };
+  const detailsOf = (stop: TimelineStop, tone: PinTone) => {
+    if (!stop.place || tone === 'ahead' || tone === 'finale') {
+      return visitText(stop);
+    }
+    const missed = stop.stop.skipped ? 'skipped' : 'notVisited';
+    return t(`plan.timeline.${tone === 'visited' ? tone : missed}`);
+  };
+  const cost = walkingCostText(shown.totals.walkMinutes - timeline.totals.walkMinutes);
+
+  const contentOf = (row: Row) => {
+    switch (row.kind) {
+      case 'start':
+        return (
+          <StartRow clock={shown.start.clock} kind={trip.start.kind} onPress={props.onEditStart} />
+        );
+      case 'sunset':
+        return (
+          <SunsetRow
+            clock={shown.dayEnd.clock}
+            kind={shown.dayEnd.kind}
+            fix={fixes.find(fix => fix.kind === 'catchSunset')}
+            onFix={edits.applyFix}
+          />
+        );
+      case 'leg':
+        return <LegRow text={row.text} dashed={row.dashed} faint={row.faint} />;
+      case 'stop': {
+        const { place, number, arrival, warnings, isBehind } = row.stop;
+        const tone = toneOf(row.stop);
+        return (
+          <StopRow
+            place={place}
+            number={number}
+            tone={tone}
+            clock={tone === 'missed' ? '' : arrival.clock}
+            details={detailsOf(row.stop, tone)}
+            warnings={isOver ? '' : warnings.map(one => warningText(one, shown.dayEnd)).join('\n')}
+            cost={drag?.key === row.key ? cost : null}
+            drag={isOver || isBehind ? null : controls}
+            onPress={props.onOpenStop}
+            onStory={props.onStory}
+            onMove={edits.move}
+          />
+        );
+      }
+    }
+  };
+
+  const current = new Map(rows.map(row => [row.key, row]));
+  const gap = drag && boxes.get(drag.key);
+  return (
+    <View role="group" aria-label={t('plan.timeline.label')} style={[styles.rows, { height }]}>
+      {gap && <View style={[styles.gap, gap]} />}
+      {/* In their resting order, since moving the view that is being dragged would end its gesture. */}
+      {restingRows.map(({ key }) => (
+        <Slot
+          key={key}
+          rowKey={key}
+          top={boxes.get(key)!.top}
+          glides={wasMeasured.current}
+          raised={drag?.key === key}
+          drag={controls}
+          onHeight={onHeight}>
+          {contentOf(current.get(key)!)}
+        </Slot>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -ROW_INSET },
+  gap: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderRadius: radii.md,
+    backgroundColor: colors.sunken,
+  },
+});

@@ -1,0 +1,138 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { clamp, useFrameCallback, useSharedValue, type FrameInfo } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { tick } from '../../../device/haptics';
+import type { Scroller } from './useAutoScroll';
+
+/** Where a stop that can move lay when the drag began. */
+export interface Berth {
+  key: string;
+  top: number;
+  height: number;
+}
+
+/** A drag in progress: the row, and how many places down it would move. */
+export interface Drag {
+  key: string;
+  steps: number;
+}
+
+interface Grip {
+  /** Frozen, so that rows which shift or grow under the finger can't move their own targets. */
+  berths: Berth[];
+  from: number;
+  /** The finger's position in the scrolled content when the drag began. */
+  origin: number;
+}
+
+/** Less than a scroll view needs, so the handle always wins. */
+const DRAG_SLOP = 2;
+/** How far a row can be pulled beyond the first and the last. */
+const OVERREACH = 16;
+/** How far past either end the view scrolls, to show the rows there. */
+const SCROLL_OVERREACH = 110;
+
+function nearestBerth(berths: Berth[], middle: number): number {
+  'worklet';
+  const distances = berths.map(({ top, height }) => Math.abs(top + height / 2 - middle));
+  return distances.indexOf(Math.min(...distances));
+}
+
+/** Dragging a stop. The row follows the finger on the UI thread; React hears only of a new position. */
+export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const berths = useSharedValue<Berth[]>([]);
+  const grip = useSharedValue<Grip | null>(null);
+  const fingerY = useSharedValue(0);
+  const steps = useSharedValue(0);
+  const heldKey = useSharedValue<string | null>(null);
+  const heldTop = useSharedValue(0);
+  const { offset, measure, step, release } = scroller;
+
+  const { controls, onFrame } = useMemo(() => {
+    const hover = (key: string, by: number) => {
+      tick();
+      setDrag({ key, steps: by });
+    };
+    const drop = (key: string, by: number) => {
+      setDrag(null);
+      onDrop({ key, steps: by });
+    };
+    /** Moves the row to the finger, first scrolling for `elapsedMs` if that is near an edge. */
+    const follow = (elapsedMs: number) => {
+      'worklet';
+      const held = grip.get();
+      if (!held) {
+        return;
+      }
+      const { key, top, height } = held.berths[held.from]!;
+      const last = held.berths[held.berths.length - 1]!;
+      const highest = held.berths[0]!.top;
+      const lowest = Math.max(last.top, last.top + last.height - height);
+      const pulledTo = top + fingerY.get() - held.origin;
+      const before = pulledTo + offset.get();
+      step(
+        fingerY.get(),
+        elapsedMs,
+        Math.min(0, highest - SCROLL_OVERREACH - before),
+        Math.max(0, lowest + SCROLL_OVERREACH - before),
+      );
+      const wanted = pulledTo + offset.get();
+      heldTop.set(clamp(wanted, highest - OVERREACH, lowest + OVERREACH));
+      const by = nearestBerth(held.berths, wanted + height / 2) - held.from;
+      if (by !== steps.get()) {
+        steps.set(by);
+        scheduleOnRN(hover, key, by);
+      }
+    };
+    const gestureFor = (key: string) =>
+      Gesture.Pan()
+        .withTestId(`drag-${key}`)
+        .minDistance(DRAG_SLOP)
+        .onBegin(event => {
+          if (!grip.get()) {
+            fingerY.set(event.absoluteY);
+            scheduleOnRN(measure);
+          }
+        })
+        .onStart(() => {
+          const from = berths.get().findIndex(berth => berth.key === key);
+          if (from >= 0 && !grip.get()) {
+            grip.set({ berths: berths.get(), from, origin: fingerY.get() + offset.get() });
+            steps.set(0);
+            heldTop.set(berths.get()[from]!.top);
+            heldKey.set(key);
+            scheduleOnRN(hover, key, 0);
+          }
+        })
+        .onUpdate(event => {
+          if (heldKey.get() === key) {
+            fingerY.set(event.absoluteY);
+            follow(0);
+          }
+        })
+        .onEnd((_event, completed) => {
+          if (grip.get() && heldKey.get() === key) {
+            grip.set(null);
+            release();
+            scheduleOnRN(drop, key, completed ? steps.get() : 0);
+          }
+        });
+    return {
+      controls: { gestureFor, berths, heldKey, heldTop },
+      onFrame: (frame: FrameInfo) => {
+        'worklet';
+        follow(frame.timeSincePreviousFrame ?? 0);
+      },
+    };
+  }, [berths, fingerY, grip, heldKey, heldTop, measure, offset, onDrop, release, step, steps]);
+
+  const frames = useFrameCallback(onFrame, false);
+  const isDragging = drag !== null;
+  useEffect(() => frames.setActive(isDragging), [frames, isDragging]);
+
+  return { drag, controls };
+}
+
+export type DragControls = ReturnType<typeof useStopDrag>['controls'];

@@ -1,0 +1,168 @@
+import {
+  addLunchBreak,
+  bestOrder,
+  changeDay,
+  changesBetween,
+  changeVisit,
+  keepAnyway,
+  moveStop,
+  placeInTrip,
+  removeStop,
+  timelineOf,
+  type PlanDay,
+  type Trip,
+  type TripChanges,
+  type TripFix,
+  type TripStart,
+  type VisitWish,
+} from '@walkday/core';
+import { useMemo, useState } from 'react';
+import { formatDate, joinFacts, t } from '../../i18n';
+import { attempt } from '../../store/attempt';
+import { useAppDispatch } from '../../store/hooks';
+import { notify } from '../../store/notify';
+import { editTrip, undoEdit, type EditResult, type TripEdit } from '../../store/planning/editTrip';
+import { sideEffectsText, titleOf, walkingCostText } from './wording';
+
+type Describe = (result: EditResult, changes: TripChanges) => string;
+
+const describeDay: Describe = ({ after }, changes) =>
+  joinFacts(
+    t('plan.edited.day', { date: formatDate(after.date), clock: after.startTime }),
+    sideEffectsText(changes),
+  );
+
+const indexOf = (trip: Trip, placeId: string | null) =>
+  trip.stops.findIndex(stop => stop.placeId === placeId);
+
+const titleIn = (trip: Trip, placeId: string | null) => titleOf(placeInTrip(trip, placeId));
+
+const bestOrderIfDifferent: TripEdit = function* (trip, context) {
+  const best = yield* bestOrder(trip, context);
+  return changesBetween(trip, best).isSame ? trip : best;
+};
+
+/** Every edit of the Day Plan. Each says what it did, and offers Undo. A null `placeId` is lunch. */
+export function usePlanEdits(tripId: string) {
+  const dispatch = useAppDispatch();
+  const [pending, setPending] = useState(0);
+
+  const edits = useMemo(() => {
+    const undo = () => {
+      dispatch(undoEdit(tripId));
+      notify(t('plan.undone'));
+    };
+    const run = (edit: TripEdit, describe: Describe, ifUnchanged?: string) => {
+      setPending(count => count + 1);
+      const editing = dispatch(editTrip(tripId, edit)).finally(() =>
+        setPending(count => count - 1),
+      );
+      attempt(
+        editing.then(result => {
+          if (result) {
+            const message = describe(result, changesBetween(result.before, result.after));
+            notify(message, { label: t('common.undo'), onPress: undo });
+          } else if (ifUnchanged) {
+            notify(ifUnchanged);
+          }
+        }),
+      );
+    };
+
+    return {
+      undo,
+      /** `seen` is the trip that was on screen: its order wins over one planned during the drag. */
+      move: (placeId: string | null, steps: number, seen?: Trip) =>
+        run(
+          (current, context) => {
+            const trip = seen && !changesBetween(seen, current).isSame ? seen : current;
+            const from = indexOf(trip, placeId);
+            return moveStop(trip, from, from + steps, context);
+          },
+          ({ after }, changes) =>
+            joinFacts(
+              t('plan.edited.moved', {
+                title: titleIn(after, placeId),
+                position: indexOf(after, placeId) + 1,
+                count: after.stops.length,
+              }),
+              walkingCostText(changes.extraWalkMinutes),
+            ),
+        ),
+      remove: (placeId: string | null) =>
+        run(
+          (trip, context) => removeStop(trip, placeId, context),
+          ({ before }, { dropped, ...changes }) =>
+            joinFacts(
+              t('plan.edited.removed', { title: titleIn(before, placeId) }),
+              sideEffectsText({ ...changes, dropped: dropped.filter(({ id }) => id !== placeId) }),
+            ),
+        ),
+      changeVisit: (placeId: string | null, wish: VisitWish) =>
+        run(
+          (trip, context) => changeVisit(trip, placeId, wish, context),
+          ({ before }, changes) =>
+            joinFacts(
+              t('plan.edited.changed', { title: titleIn(before, placeId) }),
+              sideEffectsText(changes),
+            ),
+        ),
+      keepAnyway: (placeId: string) =>
+        run(
+          (trip, context) => keepAnyway(trip, placeId, context),
+          ({ after }, changes) =>
+            joinFacts(
+              t('plan.edited.kept', { title: titleIn(after, placeId) }),
+              walkingCostText(changes.extraWalkMinutes),
+            ),
+        ),
+      addLunch: () =>
+        run(addLunchBreak, ({ after }, changes) =>
+          joinFacts(
+            t('plan.edited.lunch', {
+              clock: timelineOf(after).stops[indexOf(after, null)]!.start.clock,
+            }),
+            sideEffectsText(changes),
+          ),
+        ),
+      changeDay: (day: PlanDay) =>
+        run((trip, context) => changeDay(trip, day, context), describeDay),
+      changeStart: (start: TripStart) =>
+        run(
+          (trip, context) => changeDay(trip, { start }, context),
+          (_result, changes) =>
+            joinFacts(
+              t('plan.edited.start'),
+              sideEffectsText(changes) || walkingCostText(changes.extraWalkMinutes),
+            ),
+        ),
+      bestOrder: () =>
+        run(
+          bestOrderIfDifferent,
+          (_result, changes) =>
+            joinFacts(
+              t('plan.edited.best'),
+              sideEffectsText(changes) || walkingCostText(changes.extraWalkMinutes),
+            ),
+          t('plan.edited.alreadyBest'),
+        ),
+      /** `fix` must have been found for the trip as it is now. */
+      applyFix: (fix: TripFix) => run(() => fix.trip, describeDay),
+      /** As must `replanned`. */
+      acceptReplan: (replanned: Trip) =>
+        run(
+          () => replanned,
+          () => t('plan.edited.replanned'),
+        ),
+      rename: (name: string) =>
+        run(
+          trip => (trip.name === name ? trip : { ...trip, name }),
+          () => t('plan.edited.renamed'),
+        ),
+    };
+  }, [dispatch, tripId]);
+
+  return { edits, isPlanning: pending > 0 };
+}
+
+export type PlanEdits = ReturnType<typeof usePlanEdits>['edits'];

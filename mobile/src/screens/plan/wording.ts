@@ -1,0 +1,117 @@
+import {
+  MAX_PLANNED_PLACES,
+  type DayEnd,
+  type LeftOutDetail,
+  type LocalDate,
+  type Place,
+  type Stop,
+  type StopWarning,
+  type TimelineStop,
+  type TripChanges,
+  type TripFix,
+} from '@walkday/core';
+import { formatDate, formatDistance, formatDuration, joinFacts, t } from '../../i18n';
+
+export const titleOf = (place: Place | null): string => place?.title ?? t('plan.timeline.lunch');
+
+export function legText(stop: Stop): string {
+  if (stop.placeId === null || stop.skipped) {
+    return '';
+  }
+  if (stop.walkMinutesFromPrev === 0) {
+    return t('plan.timeline.sameSpot');
+  }
+  const kind = stop.legEstimated && !stop.legTimeRouted ? 'estimatedWalk' : 'walk';
+  return joinFacts(
+    t(`plan.timeline.${kind}`, { duration: formatDuration(stop.walkMinutesFromPrev) }),
+    formatDistance(stop.legMeters),
+  );
+}
+
+/** "45 min · wait 20 min · opens 09:30". */
+export function visitText({ stop, waitMinutes, notes }: TimelineStop): string {
+  return joinFacts(
+    formatDuration(stop.visitMinutes),
+    waitMinutes > 0 && t('plan.timeline.wait', { duration: formatDuration(waitMinutes) }),
+    ...notes.map(note => t(`plan.note.${note.kind}`, { clock: 'clock' in note ? note.clock : '' })),
+    stop.mustSee && !stop.bookedTime && t('plan.timeline.mustSee'),
+  );
+}
+
+export function warningText(warning: StopWarning, dayEnd: DayEnd): string {
+  switch (warning.kind) {
+    case 'closed':
+      return t(warning.allDay ? 'plan.warning.closedAllDay' : 'plan.warning.closed');
+    case 'afterSunset':
+      return t(dayEnd.kind === 'sunset' ? 'plan.warning.afterSunset' : 'plan.warning.afterDayEnd', {
+        duration: formatDuration(warning.minutes),
+      });
+    case 'lateForBooking':
+      return t('plan.warning.lateForBooking', {
+        clock: warning.clock,
+        duration: formatDuration(warning.minutes),
+      });
+    default:
+      return t(`plan.warning.${warning.kind}`, { clock: warning.clock });
+  }
+}
+
+export function leftOutText(detail: LeftOutDetail, date: LocalDate): string {
+  switch (detail.kind) {
+    case 'closedAllDay':
+      return t('plan.wontFit.closedAllDay', { weekday: formatDate(date, 'weekday') });
+    case 'tooFar':
+      return t('plan.wontFit.tooFar', { duration: formatDuration(detail.walkMinutes) });
+    case 'needsDaylight':
+      return t('plan.wontFit.needsDaylight', { duration: formatDuration(detail.minutes) });
+    case 'tooMany':
+      return t('plan.wontFit.tooMany', { count: MAX_PLANNED_PLACES });
+    default:
+      return t(`plan.wontFit.${detail.kind}`);
+  }
+}
+
+function placesText(places: readonly Place[]): string {
+  const [first = '', second] = places.map(place => place.title);
+  if (second === undefined) {
+    return first;
+  }
+  return places.length === 2
+    ? t('plan.cost.two', { first, second })
+    : t('plan.cost.many', { first, count: places.length - 1 });
+}
+
+export function fixText(fix: TripFix): string {
+  switch (fix.kind) {
+    case 'startEarlier':
+      return t(fix.allFit ? 'plan.fix.startEarlierAll' : 'plan.fix.startEarlier', {
+        clock: fix.startTime,
+        places: placesText(fix.gained),
+      });
+    case 'otherDay':
+      return t('plan.fix.otherDay', {
+        count: fix.gained.length,
+        weekday: formatDate(fix.date, 'weekday'),
+        places: placesText(fix.gained),
+      });
+    case 'catchSunset':
+      return t('plan.fix.catchSunsetInFull', { clock: fix.startTime, title: fix.viewpoint.title });
+  }
+}
+
+/** "12 min more walking". */
+export function walkingCostText(extraMinutes: number): string {
+  const duration = formatDuration(Math.abs(extraMinutes));
+  if (extraMinutes === 0) {
+    return t('plan.cost.same');
+  }
+  return t(extraMinutes > 0 ? 'plan.cost.more' : 'plan.cost.less', { duration });
+}
+
+/** The places that an edit pushed out of the day, or made room for. */
+export function sideEffectsText({ dropped, added }: TripChanges): string {
+  return joinFacts(
+    dropped.length > 0 && t('plan.cost.dropped', { places: placesText(dropped) }),
+    added.length > 0 && t('plan.cost.added', { places: placesText(added) }),
+  );
+}
