@@ -1,5 +1,6 @@
 export * from './chance';
 export * from './cities';
+export * from './deck';
 export * from './geo';
 export * from './guidance';
 export * from './hours';

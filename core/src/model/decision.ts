@@ -9,7 +9,10 @@ export const swipeDecisionSchema = z.object({
   decidedAt: timestampSchema,
   localDate: localDateSchema,
   mustSee: z.boolean(),
+  /** A completed trip went there, which takes a like off the shortlist. */
   visited: z.boolean(),
+  /** It was made before the city's last completed trip, so Undo doesn't reach it. */
+  settled: z.boolean().default(false),
   /** A copy, so that a liked place outlives its deck. */
   place: placeSchema,
 });

@@ -1,9 +1,14 @@
 import { cacheTripContent, evictOldCityPhotos } from './cities/cacheReactions';
+import { forgetAskedForOnceSaved } from './day/forgetAskedFor';
+import { settleDecisionsAfterTrips } from './decisions/changeDecisions';
 import { routeEstimatedLegs } from './routing/routeTrip';
 import type { Listen } from './types';
 
 /** What one feature does when another acts, such as fetching photos when a trip is saved. */
 export const REACTIONS: ((listen: Listen) => void)[] = [
+  // Decisions
+  settleDecisionsAfterTrips,
+  forgetAskedForOnceSaved,
   // Routing
   routeEstimatedLegs,
   // Caches

@@ -1,6 +1,8 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
 import { citiesSlice } from './cities/citiesSlice';
+import { daySlice } from './day/daySlice';
+import { decisionsSlice } from './decisions/decisionsSlice';
 import { decksSlice } from './decks/decksSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { launchedReducer, localDataDeleted } from './lifecycle';
@@ -15,6 +17,8 @@ const slices = combineSlices(
   { launched: launchedReducer },
   accountSlice,
   citiesSlice,
+  daySlice,
+  decisionsSlice,
   decksSlice,
   entitlementSlice,
   locationSlice,

@@ -9,14 +9,15 @@ export interface TagProps {
   label: string;
   icon?: IconName;
   tone?: keyof typeof INK;
+  numberOfLines?: number;
 }
 
 /** A fact in a pill. Unlike a Chip, it can't be pressed. */
-export function Tag({ label, icon, tone = 'plain' }: TagProps) {
+export function Tag({ label, icon, tone = 'plain', numberOfLines }: TagProps) {
   return (
     <View style={[styles.tag, tone === 'warning' && styles.warning]}>
       {icon && <Icon name={icon} size={15} color={INK[tone]} />}
-      <Text variant="caption" color={INK[tone]} style={styles.label}>
+      <Text variant="caption" color={INK[tone]} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -7,6 +7,8 @@ import {
 } from '@walkday/core';
 import type { z } from 'zod';
 import { baseMapSchema } from '../../api/map';
+import { dayChoicesSchema } from '../day/dayChoices';
+import { decisionPageSchema } from '../decisions/pages';
 import { deckSchema } from '../decks/deck';
 
 export interface Collection<T> {
@@ -26,6 +28,8 @@ export const COLLECTIONS = {
   baseMap: collection({ version: 1, schema: baseMapSchema }),
   city: collection({ version: 1, schema: citySchema }),
   covers: collection({ version: 1, schema: coversSchema }),
+  day: collection({ version: 1, schema: dayChoicesSchema }),
+  decisions: collection({ version: 1, schema: decisionPageSchema }),
   deck: collection({
     version: 1,
     schema: deckSchema,

@@ -6,6 +6,8 @@ export const selectStoredRecords = (state: RootState): StoredRecords => ({
   baseMap: state.map.stored,
   city: state.cities.opened,
   covers: state.cities.covers,
+  day: state.day,
+  decisions: state.decisions,
   deck: state.decks.byCity,
   story: state.stories,
   trip: state.trips,

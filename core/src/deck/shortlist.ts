@@ -1,0 +1,65 @@
+import type { SwipeDecision } from '../model/decision';
+import type { Place } from '../model/place';
+import type { LocalDate } from '../model/primitives';
+import type { Trip } from '../model/trip';
+import { wishFor, type PlaceWish } from '../planner/wishes';
+import { isWanted, standingDecisions, type DecisionLog } from './decisionLog';
+
+export const MIN_PLACES_FOR_TRIP = 2;
+
+export interface WantedPlace {
+  place: Place;
+  mustSee: boolean;
+  /** The day of the saved, upcoming trip that already goes there. */
+  plannedFor: LocalDate | null;
+  /** False while it is left to that other trip. */
+  inNewPlan: boolean;
+}
+
+export type PlacesById = ReadonlyMap<string, Place>;
+
+/** The deck's copy is the fresher one. The decision's stands in for a place that has left it. */
+const placeOf = (decision: SwipeDecision, deck: PlacesById): Place =>
+  deck.get(decision.placeId) ?? decision.place;
+
+/** For each place that a saved trip goes to today or later, the soonest such day. */
+export function upcomingVisits(trips: readonly Trip[], today: LocalDate): Map<string, LocalDate> {
+  const days = new Map<string, LocalDate>();
+  for (const { state, date, stops } of trips) {
+    if ((state === 'saved' || state === 'active') && date >= today) {
+      for (const { placeId, skipped } of stops) {
+        if (placeId !== null && !skipped && date <= (days.get(placeId) ?? date)) {
+          days.set(placeId, date);
+        }
+      }
+    }
+  }
+  return days;
+}
+
+/** The likes, oldest first. `askedFor` names those to plan although another trip has them. */
+export function wantedPlaces(
+  log: DecisionLog,
+  deck: PlacesById,
+  upcoming: ReadonlyMap<string, LocalDate>,
+  askedFor: readonly string[],
+): WantedPlace[] {
+  return standingDecisions(log, isWanted).map(like => {
+    const plannedFor = upcoming.get(like.placeId) ?? null;
+    return {
+      place: placeOf(like, deck),
+      mustSee: like.mustSee,
+      plannedFor,
+      inNewPlan: plannedFor === null || askedFor.includes(like.placeId),
+    };
+  });
+}
+
+/** Latest first, since a slip of the thumb is what people come looking for. */
+export const dismissedPlaces = (log: DecisionLog, deck: PlacesById): Place[] =>
+  standingDecisions(log, ({ decision }) => decision === 'dismiss')
+    .map(dismissal => placeOf(dismissal, deck))
+    .reverse();
+
+export const wishesOf = (wanted: readonly WantedPlace[]): PlaceWish[] =>
+  wanted.filter(like => like.inNewPlan).map(({ place, mustSee }) => wishFor(place, { mustSee }));

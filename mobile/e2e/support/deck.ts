@@ -1,0 +1,126 @@
+import { expect, type Page } from '@playwright/test';
+import { button, openCity, press } from './app';
+
+export const pile = (page: Page) => page.getByTestId('card-pile').filter({ visible: true });
+
+export const meter = (page: Page) => page.getByTestId('day-meter').filter({ visible: true });
+
+/** The title on the top card, or null when the deck has run out. */
+export async function topTitle(page: Page) {
+  const label = await pile(page).getAttribute('aria-label');
+  return (
+    label &&
+    (await pile(page).getByTestId('card-title').allTextContents())
+      .filter(title => label.startsWith(`${title}. `))
+      .at(-1)!
+  );
+}
+
+export const expectTop = (page: Page, title: string | null) =>
+  expect.poll(() => topTitle(page)).toBe(title);
+
+/** From the Cities tab to a deck with its first card dealt. */
+export async function openDeck(page: Page, city: string) {
+  await openCity(page, city);
+  await expect(pile(page).getByTestId('card-title').first()).toBeAttached();
+}
+
+export type Pointer = 'mouse' | 'touch';
+
+export interface Finger {
+  down(): Promise<unknown>;
+  /** To an offset from where it went down. */
+  move(dx: number, dy?: number): Promise<unknown>;
+  up(): Promise<unknown>;
+}
+
+/** A real pointer over the middle of the pile: the browser's mouse, or touches sent through DevTools. */
+export async function fingerOnPile(page: Page, pointer: Pointer = 'mouse'): Promise<Finger> {
+  const box = (await pile(page).boundingBox())!;
+  const x = box.x + box.width / 2;
+  const y = box.y + Math.min(box.height / 2, 150);
+  if (pointer === 'mouse') {
+    return {
+      down: () => page.mouse.move(x, y).then(() => page.mouse.down()),
+      move: (dx, dy = 0) => page.mouse.move(x + dx, y + dy),
+      up: () => page.mouse.up(),
+    };
+  }
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    touchPoints: { x: number; y: number }[],
+  ) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return {
+    down: () => touch('touchStart', [{ x, y }]),
+    move: (dx, dy = 0) => touch('touchMove', [{ x: x + dx, y: y + dy }]),
+    up: () => touch('touchEnd', []),
+  };
+}
+
+/** Goes down and drags, without letting go. */
+export async function dragBy(finger: Finger, dx: number, dy = 0, steps = 10) {
+  await finger.down();
+  for (let step = 1; step <= steps; step++) {
+    await finger.move((dx * step) / steps, (dy * step) / steps);
+  }
+}
+
+/** Far enough to decide on distance alone, however slow the machine. */
+export const SWIPE_DISTANCE = 155;
+
+/** One swipe, with no wait for what follows. */
+export async function swipe(page: Page, side: 'left' | 'right', pointer: Pointer = 'mouse') {
+  const finger = await fingerOnPile(page, pointer);
+  await dragBy(finger, side === 'right' ? SWIPE_DISTANCE : -SWIPE_DISTANCE);
+  await finger.up();
+}
+
+/** Swipes `count` cards, each once the last has gone, and gives their titles. */
+export async function swipeCards(
+  page: Page,
+  side: 'left' | 'right',
+  count: number,
+  pointer?: Pointer,
+) {
+  const titles: string[] = [];
+  while (titles.length < count) {
+    const title = (await topTitle(page))!;
+    await swipe(page, side, pointer);
+    await expect.poll(() => topTitle(page)).not.toBe(title);
+    titles.push(title);
+  }
+  return titles;
+}
+
+export const likeCards = (page: Page, count: number) => swipeCards(page, 'right', count);
+
+/** Goes through the deck, liking the places named and dismissing those in between. */
+export async function likePlaces(page: Page, titles: string[]) {
+  const left = new Set(titles);
+  while (left.size > 0) {
+    const title = await topTitle(page);
+    expect(title, `The deck ran out before ${[...left].join(', ')}`).not.toBeNull();
+    await press(page, left.delete(title!) ? 'Like' : 'Dismiss');
+    await expect.poll(() => topTitle(page)).not.toBe(title);
+  }
+}
+
+export async function openShortlist(page: Page) {
+  await press(page, /^Shortlist, /);
+  await expect(button(page, 'Start Trip')).toBeVisible();
+}
+
+/** From a deck with two or more likes to their Day Plan. */
+export async function startTrip(page: Page) {
+  await openShortlist(page);
+  await press(page, 'Start Trip');
+  await expect(button(page, 'Start Trip')).toBeHidden();
+}
+
+/** From the Cities tab to the Day Plan of a city's first cards, or of the places named. */
+export async function planDay(page: Page, city: string, likes: number | string[]) {
+  await openDeck(page, city);
+  await (typeof likes === 'number' ? likeCards(page, likes) : likePlaces(page, likes));
+  await startTrip(page);
+}

@@ -1,0 +1,53 @@
+import type { Timeline } from '@walkday/core';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { colors, radii } from '../../theme';
+
+const GHOST_OPACITY = 0.32;
+
+export interface DayBarProps {
+  timeline?: Timeline;
+  /** How long the day would be with the card in hand. */
+  ghostMinutes?: number;
+  /** From -1 (about to be dismissed) to 1 (about to be liked). */
+  pull?: SharedValue<number>;
+}
+
+/** The daylight as a track. Each stop fills the part from setting off for it to leaving it. */
+export function DayBar({ timeline, ghostMinutes = 0, pull }: DayBarProps) {
+  const ghostFade = useAnimatedStyle(() => {
+    const towardsLike = pull?.get() ?? 0;
+    const room = towardsLike > 0 ? 1 - GHOST_OPACITY : GHOST_OPACITY;
+    return { opacity: GHOST_OPACITY + towardsLike * room };
+  });
+  const { minutes = 0, spareMinutes = 0 } = timeline?.totals ?? {};
+  const share = (part: number) =>
+    `${Math.max(0, (100 * part) / Math.max(1, minutes + spareMinutes))}%` as const;
+  return (
+    <View style={styles.track}>
+      {timeline?.stops.map(({ stop, waitMinutes }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.stop,
+            { width: share(stop.walkMinutesFromPrev + waitMinutes + stop.visitMinutes) },
+          ]}
+        />
+      ))}
+      <Animated.View style={[styles.ghost, { width: share(ghostMinutes - minutes) }, ghostFade]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    height: 9,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.sunken,
+  },
+  stop: { borderRightWidth: 2, borderColor: colors.page, backgroundColor: colors.accent },
+  ghost: { backgroundColor: colors.accent },
+});

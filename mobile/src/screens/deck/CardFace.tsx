@@ -1,0 +1,171 @@
+import {
+  hoursOn,
+  VISIT_MINUTES,
+  type DayHours,
+  type LocalDate,
+  type Place,
+  type PlaceCost,
+} from '@walkday/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { PlacePicture } from '../../components/PlacePicture';
+import { Tag, type TagProps } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useTextScale } from '../../hooks/useTextScale';
+import { formatDuration, joinFacts, t } from '../../i18n';
+import {
+  formatCost,
+  formatHoursToday,
+  formatPhotoCredit,
+  formatPrice,
+  localNameOf,
+} from '../../i18n/formatPlace';
+import { colors, radii, spacing, type ColorName } from '../../theme';
+
+/** About how wide a character of the title is, in points. */
+const TITLE_CHARACTER_WIDTH = 14;
+
+const HOURS_TONE: Record<DayHours['kind'], TagProps['tone']> = {
+  open: 'good',
+  allDay: 'good',
+  unknown: 'plain',
+  closed: 'warning',
+  closedUntilFurtherNotice: 'warning',
+};
+
+const COST_LOOK: Record<PlaceCost['kind'], { icon: IconName; color: ColorName }> = {
+  fits: { icon: 'walk', color: 'open' },
+  pushesOut: { icon: 'swap-horizontal', color: 'accent' },
+  closed: { icon: 'door-closed-lock', color: 'accent' },
+  wontFit: { icon: 'weather-sunset-down', color: 'accent' },
+};
+
+interface FactsProps {
+  place: Place;
+  today: LocalDate;
+  width: number;
+}
+
+export interface CardFaceProps extends FactsProps {
+  /** The day being planned. */
+  date: LocalDate;
+  cost?: PlaceCost;
+  position: number;
+  total: number;
+}
+
+const kindAndLength = ({ kind }: Place) =>
+  joinFacts(t(`common.kind.${kind}`), formatDuration(VISIT_MINUTES[kind]));
+
+/** All that a card shows, for a screen reader. */
+export const describeCard = ({ place, today, date, cost, position, total }: CardFaceProps) =>
+  [
+    place.title,
+    localNameOf(place),
+    kindAndLength(place),
+    formatHoursToday(place, today),
+    formatPrice(place),
+    cost && formatCost(cost, place, date),
+    t('deck.card.position', { position, total }),
+  ]
+    .filter(Boolean)
+    .join('. ');
+
+const Picture = memo(function PictureView({ place }: { place: Place }) {
+  return (
+    <View style={styles.picture}>
+      <PlacePicture place={place} style={StyleSheet.absoluteFill} />
+      {place.photoUrl !== '' && place.photoCredit && (
+        <View style={[styles.overlay, styles.credit]}>
+          <Text variant="caption" color="onAccent" maxScale={1} numberOfLines={1}>
+            {formatPhotoCredit(place.photoCredit)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const Facts = memo(function FactsView({ place, today, width }: FactsProps) {
+  const localName = localNameOf(place);
+  const price = formatPrice(place);
+  const titleLines = (place.title.length * TITLE_CHARACTER_WIDTH * useTextScale()) / width;
+  return (
+    <View style={styles.facts}>
+      <Text variant="eyebrow" color="accent">
+        {kindAndLength(place)}
+      </Text>
+      <Text testID="card-title" variant={titleLines > 1.5 ? 'heading' : 'title'} numberOfLines={3}>
+        {place.title}
+      </Text>
+      {localName && (
+        <Text color="muted" variant="localName" numberOfLines={1} style={styles.localName}>
+          {localName}
+        </Text>
+      )}
+      <View style={styles.tags}>
+        <Tag
+          icon="clock-outline"
+          label={formatHoursToday(place, today)}
+          tone={HOURS_TONE[hoursOn(place, today).kind]}
+        />
+        {price && <Tag icon="ticket-outline" label={price} numberOfLines={1} />}
+      </View>
+    </View>
+  );
+});
+
+export const CardFace = memo(function CardFaceView(props: CardFaceProps) {
+  const { place, today, width, date, cost, position, total } = props;
+  const { icon, color } = cost ? COST_LOOK[cost.kind] : ({ icon: 'walk', color: 'muted' } as const);
+  return (
+    <View style={styles.face}>
+      <Picture place={place} />
+      <View style={[styles.overlay, styles.position]}>
+        <Text variant="caption" color="onAccent" maxScale={1.3}>
+          {t('deck.card.position', { position, total })}
+        </Text>
+      </View>
+      <Facts place={place} today={today} width={width} />
+      <View style={styles.cost}>
+        <Icon name={icon} size={18} color={color} />
+        <Text
+          testID="card-cost"
+          variant="label"
+          color={color}
+          numberOfLines={2}
+          style={styles.costText}>
+          {cost ? formatCost(cost, place, date) : t('deck.cost.pending')}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  face: { flex: 1, overflow: 'hidden', borderRadius: radii.sheet },
+  picture: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    paddingVertical: 3,
+    paddingHorizontal: 10,
+    borderRadius: radii.sm,
+    backgroundColor: `${colors.ink}B8`,
+  },
+  position: { top: spacing.lg, right: spacing.lg },
+  credit: { right: spacing.sm, bottom: spacing.sm, maxWidth: '90%' },
+  facts: { gap: 2, paddingTop: 14, paddingHorizontal: spacing.gutter },
+  // Thai and Arabic marks need the taller line, and a right-to-left name still belongs under its title.
+  localName: { fontSize: 17, lineHeight: 26, textAlign: 'left' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  cost: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+  },
+  costText: { flex: 1 },
+});

@@ -1,0 +1,112 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Text } from '../../components/Text';
+import { colors, radii, shadows, spacing } from '../../theme';
+import { pullAt, type PileMotion } from './pileMotion';
+
+const TILT_DEGREES_PER_WIDTH = 16;
+/** The card underneath is this much smaller, and shows this far below the top one. */
+const SUNK_SCALE = 0.05;
+export const PEEK = 10;
+
+interface MovingCardProps {
+  id: string;
+  pile: PileMotion;
+  height: number;
+  /** Its right-hand stamp says Must-see. */
+  isStarred: boolean;
+  children: ReactNode;
+}
+
+/** How far a card has been pulled sideways, if it is the top one or on its way out. */
+function offsetOf(pile: PileMotion, id: string): number {
+  'worklet';
+  if (pile.flying.get()?.id === id) {
+    return pile.flyX.get();
+  }
+  return pile.order.get()[0] === id ? pile.x.get() : 0;
+}
+
+interface StampProps extends Pick<MovingCardProps, 'id' | 'pile'> {
+  side: 1 | -1;
+  label: string;
+}
+
+const Stamp = memo(function StampView({ id, pile, side, label }: StampProps) {
+  const fade = useAnimatedStyle(() => ({
+    opacity: Math.max(0, side * pullAt(offsetOf(pile, id), pile.width.get())),
+  }));
+  return (
+    <Animated.View
+      aria-hidden
+      testID={side > 0 ? 'stamp-like' : 'stamp-dismiss'}
+      style={[styles.stamp, side > 0 ? styles.like : styles.dismiss, fade]}>
+      <Text variant="display" color={side > 0 ? 'accent' : 'ink'} maxScale={1}>
+        {label}
+      </Text>
+    </Animated.View>
+  );
+});
+
+/** One card's place in the pile. Only transforms and opacity change, so its face is drawn once. */
+export function MovingCard({ id, pile, height, isStarred, children }: MovingCardProps) {
+  const { t } = useTranslation();
+  const sink = PEEK + (height * SUNK_SCALE) / 2;
+  const motion = useAnimatedStyle(() => {
+    const width = pile.width.get();
+    const flying = pile.flying.get();
+    const isFlying = flying?.id === id;
+    const index = pile.order.get().indexOf(id);
+    const x = offsetOf(pile, id);
+    const y = isFlying ? pile.flyY.get() : Number(index === 0) * pile.y.get();
+    const pivot = isFlying ? flying.pivot : pile.pivot.get();
+    const rise = index > 0 ? Math.abs(pullAt(pile.x.get(), width)) : 0;
+    const depth = isFlying ? 0 : index + pile.lag.get() - rise;
+    const sunk = Math.max(0, Math.min(1, depth));
+    return {
+      // A third card waits unseen exactly behind the second, until that one starts to rise.
+      opacity: isFlying || (index >= 0 && depth < 2) ? 1 : 0,
+      transform: [
+        { translateX: x },
+        { translateY: y + sunk * sink },
+        { rotate: `${(pivot * TILT_DEGREES_PER_WIDTH * x) / width}deg` },
+        { scale: 1 - sunk * SUNK_SCALE },
+      ],
+    };
+  });
+  return (
+    <Animated.View testID="deck-card" style={[styles.card, motion]}>
+      {children}
+      <Stamp
+        id={id}
+        pile={pile}
+        side={1}
+        label={t(isStarred ? 'deck.stamp.mustSee' : 'deck.stamp.like')}
+      />
+      <Stamp id={id} pile={pile} side={-1} label={t('deck.stamp.dismiss')} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+    ...shadows.raised,
+  },
+  stamp: {
+    position: 'absolute',
+    top: spacing.xxl + spacing.lg,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 3,
+    borderRadius: radii.sm,
+    backgroundColor: colors.card,
+  },
+  like: { left: spacing.xl, borderColor: colors.accent, transform: [{ rotate: '-10deg' }] },
+  dismiss: { right: spacing.xl, borderColor: colors.ink, transform: [{ rotate: '10deg' }] },
+});

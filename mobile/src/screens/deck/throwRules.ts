@@ -1,0 +1,32 @@
+/** How far a finger moves before it is a drag, and no longer a tap. */
+export const DRAG_SLOP = 8;
+/** The share of the card's width past which letting go decides. */
+export const COMMIT_SHARE = 0.3;
+/** Points per second. */
+const FLICK_SPEED = 650;
+/** A tremor at the end of a tap can be fast, but it isn't this long. */
+const MIN_FLICK_DISTANCE = 32;
+
+export interface Release {
+  /** Where the card is, from its resting place. */
+  x: number;
+  /** How far the finger went. It differs from `x` for a card caught in flight. */
+  translationX: number;
+  translationY: number;
+  velocityX: number;
+  velocityY: number;
+}
+
+/** The side to which a released card is thrown: 1 is right, -1 is left, and 0 springs back. */
+export function sideOfThrow(release: Release, width: number): -1 | 0 | 1 {
+  'worklet';
+  const { x, translationX, translationY, velocityX, velocityY } = release;
+  const side = x > 0 ? 1 : -1;
+  const travelled = translationX * side;
+  const speed = velocityX * side;
+  const isSideways = travelled >= MIN_FLICK_DISTANCE && travelled > Math.abs(translationY);
+  const isFlick = speed >= FLICK_SPEED && speed > Math.abs(velocityY);
+  // Flicking back towards the middle is a change of mind, however far out the card is.
+  const isFarEnough = x * side >= width * COMMIT_SHARE && speed > -FLICK_SPEED;
+  return isSideways && (isFlick || isFarEnough) ? side : 0;
+}
