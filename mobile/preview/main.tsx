@@ -1,3 +1,4 @@
+import './withoutEval';
 import '@fontsource-variable/inter';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
