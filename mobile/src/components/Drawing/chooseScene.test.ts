@@ -8,7 +8,7 @@ test.each([
   ['sacred', 'Fushimi Inari Shrine', 'torii'],
   ['landmark', 'Tower Bridge', 'bridge'],
   ['landmark', 'Colosseum', 'amphitheatre'],
-])('a %s called %s is drawn as a %s', (kind, title, scene) => {
+])('the %s place "%s" gets the scene %s', (kind, title, scene) => {
   expect(chooseScene(new Sketchpad(title), kind, title).name).toBe(scene);
 });
 
@@ -18,7 +18,7 @@ test('every starter place gets a whole drawing of few paths', async () => {
       const pad = new Sketchpad(id);
       chooseScene(pad, kind, title)(pad);
       expect(pad.layers.length).toBeLessThan(45);
-      expect(pad.layers.map(layer => layer.path).join('')).toMatch(/^M[\d\s.\-eMLHVCQhvaqtz]+$/);
+      expect(pad.layers.map(layer => layer.path).join('')).toMatch(/^M[\d\s.\-eMLHVCQThvaqtz]+$/);
     }
   }
 });
