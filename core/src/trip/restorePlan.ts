@@ -1,5 +1,5 @@
 import type { Trip } from '../model/trip';
-import { isStopDone } from './agenda';
+import { isStopDone } from './progress';
 
 const progressOf = ({ startedAt, endedAt, guidedStopsUsed, stops }: Trip): string =>
   JSON.stringify([
