@@ -6,6 +6,7 @@ export * from './guidance';
 export * from './hours';
 export * from './model';
 export * from './planner';
+export * from './recap';
 export * from './sketch';
 export * from './time';
 export * from './trip';

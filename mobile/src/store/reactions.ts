@@ -1,6 +1,7 @@
 import { cacheTripContent, evictOldCityPhotos } from './cities/cacheReactions';
 import { forgetAskedForOnceSaved } from './day/forgetAskedFor';
 import { settleDecisionsAfterTrips } from './decisions/changeDecisions';
+import { removeRecapFiles } from './recap/removeRecapFiles';
 import { routeEstimatedLegs } from './routing/routeTrip';
 import type { Listen } from './types';
 
@@ -14,4 +15,6 @@ export const REACTIONS: ((listen: Listen) => void)[] = [
   // Caches
   cacheTripContent,
   evictOldCityPhotos,
+  // Recap
+  removeRecapFiles,
 ];

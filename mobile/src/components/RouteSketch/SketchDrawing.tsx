@@ -4,17 +4,33 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme';
 import { Text } from '../Text';
 
+export interface SketchInks {
+  line: string;
+  number: string;
+  /** The rim that parts a pin from the line. */
+  rim: string;
+  highlight: string;
+}
+
+const ON_PAPER: SketchInks = {
+  line: colors.accent,
+  number: colors.onAccent,
+  rim: colors.card,
+  highlight: colors.sun,
+};
+
 interface SketchDrawingProps {
   sketch: Sketch;
   /** Points for each unit of the sketch. */
   scale?: number;
+  inks?: SketchInks;
 }
 
 const pathThrough = (points: readonly PlanePoint[]) =>
   `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 
 /** Draws a sketch that is already laid out. The numbers are text, so that a capture keeps their font. */
-export function SketchDrawing({ sketch, scale = 1 }: SketchDrawingProps) {
+export function SketchDrawing({ sketch, scale = 1, inks = ON_PAPER }: SketchDrawingProps) {
   const { width, height, pinRadius, pins, lines, start } = sketch;
   const stroke = pinRadius / 4;
   const diameter = 2 * pinRadius * scale;
@@ -22,7 +38,7 @@ export function SketchDrawing({ sketch, scale = 1 }: SketchDrawingProps) {
   return (
     <View aria-hidden style={{ width: width * scale, height: height * scale }}>
       <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
-        <G fill="none" stroke={colors.accent} strokeLinecap="round" strokeLinejoin="round">
+        <G fill="none" stroke={inks.line} strokeLinecap="round" strokeLinejoin="round">
           {lines.map(({ points, dashed }, index) => (
             <Path
               key={index}
@@ -39,16 +55,16 @@ export function SketchDrawing({ sketch, scale = 1 }: SketchDrawingProps) {
             cy={start.y}
             r={pinRadius * 0.45}
             fill={colors.ink}
-            stroke={colors.card}
+            stroke={inks.rim}
             strokeWidth={stroke * 0.6}
           />
         )}
         {pins.map(
           ({ anchor, ...pin }, index) =>
             anchor && (
-              <G key={index} stroke={colors.accentDeep} strokeWidth={stroke / 3}>
+              <G key={index} stroke={inks.line} strokeWidth={stroke / 3}>
                 <Path d={pathThrough([anchor, pin])} />
-                <Circle cx={anchor.x} cy={anchor.y} r={stroke * 0.7} fill={colors.accentDeep} />
+                <Circle cx={anchor.x} cy={anchor.y} r={stroke * 0.7} fill={inks.line} />
               </G>
             ),
         )}
@@ -58,8 +74,8 @@ export function SketchDrawing({ sketch, scale = 1 }: SketchDrawingProps) {
             cx={x}
             cy={y}
             r={pinRadius - stroke * 0.3}
-            fill={highlighted ? colors.sun : colors.accent}
-            stroke={colors.card}
+            fill={highlighted ? inks.highlight : inks.line}
+            stroke={inks.rim}
             strokeWidth={stroke * 0.6}
           />
         ))}
@@ -69,11 +85,11 @@ export function SketchDrawing({ sketch, scale = 1 }: SketchDrawingProps) {
           key={index}
           testID="sketch-stop"
           variant="label"
-          color={highlighted ? 'ink' : 'onAccent'}
           maxScale={1}
           style={[
             styles.number,
             numberSize,
+            { color: highlighted ? colors.ink : inks.number },
             { left: (x - pinRadius) * scale, top: (y - pinRadius) * scale, width: diameter },
           ]}>
           {number}

@@ -1,0 +1,42 @@
+import { merged, moved, stacked } from './block';
+import type { CardContent, CardLayout } from './cardTypes';
+import { footer } from './footer';
+import { dateline, headline, noteBlock } from './heading';
+import { itinerary } from './itinerary';
+import type { Page } from './page';
+
+/** One picture from edge to edge, melting into dusk under the title. */
+export function coverDesign(content: CardContent, page: Page): CardLayout | null {
+  const { width, height, left, bottom, gap, isStory } = page;
+  const shown = content.pictures.slice(0, 1);
+  const foot = footer(content, shown, page);
+  const band = itinerary(content, page, isStory ? 230 : 130, isStory ? 420 : 250);
+  const large = { ...page, type: { ...page.type, title: page.type.title * 1.15 } };
+  const title = stacked(0, dateline(content, page), headline(content, large));
+  const head = stacked(gap / 6, title, noteBlock(content, page));
+
+  const bandTop = bottom - foot.height - gap - band.height;
+  const headTop = bandTop - gap - head.height;
+  if (headTop < height * page.leastHeroShare) {
+    return null;
+  }
+  const pictureEnd = Math.round(headTop + title.height * 0.8);
+  const fadeTop = Math.round(headTop - title.height * 0.9);
+  const { list, map } = band.at(left, bandTop);
+  const { texts, rules } = merged(
+    moved(head, left, headTop),
+    list,
+    moved(foot, left, bottom - foot.height),
+  );
+  const frame = { x: 0, y: 0, width, height: pictureEnd };
+  return {
+    width,
+    height,
+    ground: 'dusk',
+    pictures: shown.map(picture => ({ picture, frame, shape: 'bleed', caption: null })),
+    fade: { x: 0, y: Math.max(0, fadeTop), width, height: pictureEnd + 2 - Math.max(0, fadeTop) },
+    map,
+    texts,
+    rules,
+  };
+}

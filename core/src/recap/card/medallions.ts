@@ -1,0 +1,108 @@
+import type { PlanePoint } from '../../geo/sphere';
+import type { Sketch } from '../../sketch';
+import type { CardPicture } from './cardPictures';
+import type { CardMap, PlacedPicture, Rect } from './cardTypes';
+
+interface Disc extends PlanePoint {
+  radius: number;
+}
+
+interface Spot extends PlanePoint {
+  /** How far away the nearest thing is. */
+  clearance: number;
+}
+
+const GRID_STEP = 24;
+const BREATHING_ROOM = 16;
+const SIZES = [1, 0.86, 0.72, 0.6];
+/** A smaller picture is chosen if it lies this much nearer its stop, for each pixel of radius lost. */
+const WORTH_OF_SIZE = 2.5;
+
+const apart = (one: PlanePoint, other: PlanePoint) => Math.hypot(one.x - other.x, one.y - other.y);
+
+/** The route as a string of discs, close enough together that no picture fits between two. */
+function discsAlong({ lines, pins, pinRadius }: Sketch, origin: PlanePoint): Disc[] {
+  const discs = pins.map(({ x, y }) => ({ x, y, radius: pinRadius }));
+  const radius = pinRadius / 3;
+  for (const { points } of lines) {
+    let last = points[0]!;
+    for (const point of points) {
+      for (let far = apart(last, point); far >= radius * 2; far = apart(last, point)) {
+        const step = (radius * 2) / far;
+        last = { x: last.x + (point.x - last.x) * step, y: last.y + (point.y - last.y) * step };
+        discs.push({ ...last, radius });
+      }
+    }
+  }
+  return discs.map(disc => ({ ...disc, x: disc.x + origin.x, y: disc.y + origin.y }));
+}
+
+function spotsIn(panel: Rect, keepClear: readonly Rect[]): Spot[] {
+  const spots: Spot[] = [];
+  for (let y = panel.y; y < panel.y + panel.height; y += GRID_STEP) {
+    for (let x = panel.x; x < panel.x + panel.width; x += GRID_STEP) {
+      const edges = [
+        x - panel.x,
+        y - panel.y,
+        panel.x + panel.width - x,
+        panel.y + panel.height - y,
+      ];
+      const things = keepClear.map(rect =>
+        Math.hypot(
+          Math.max(rect.x - x, x - rect.x - rect.width, 0),
+          Math.max(rect.y - y, y - rect.y - rect.height, 0),
+        ),
+      );
+      spots.push({ x, y, clearance: Math.min(...edges, ...things) });
+    }
+  }
+  return spots;
+}
+
+/** Sets round pictures in the ground that the route leaves free, each as near its stop as it fits. */
+export function medallions(
+  pictures: readonly CardPicture[],
+  { frame, sketch }: Pick<CardMap, 'frame' | 'sketch'>,
+  panel: Rect,
+  keepClear: readonly Rect[],
+  largestRadius: number,
+): { pictures: PlacedPicture[]; leaders: CardMap['leaders'] } {
+  const leastClearance = largestRadius * 0.8 * SIZES.at(-1)! + BREATHING_ROOM;
+  let spots = spotsIn(panel, keepClear);
+  const occupy = (disc: Disc) => {
+    spots = spots.filter(spot => {
+      spot.clearance = Math.min(spot.clearance, apart(spot, disc) - disc.radius);
+      return spot.clearance >= leastClearance;
+    });
+  };
+  discsAlong(sketch, frame).forEach(occupy);
+
+  const placed: PlacedPicture[] = [];
+  const leaders: CardMap['leaders'] = [];
+  for (const picture of pictures) {
+    const pin = sketch.pins.find(({ number }) => number === picture.stopNumber);
+    const stop = pin && { x: pin.x + frame.x, y: pin.y + frame.y };
+    const wanted = largestRadius * (placed.length === 0 ? 1 : 0.8);
+    let best: (Disc & { cost: number }) | null = null;
+    for (const spot of spots) {
+      const size = SIZES.find(share => wanted * share + BREATHING_ROOM <= spot.clearance);
+      const radius = Math.floor(wanted * (size ?? 0));
+      // A picture of no stop takes the widest opening.
+      const away = stop ? apart(spot, stop) - radius : -spot.clearance;
+      const cost = away + (wanted - radius) * WORTH_OF_SIZE;
+      if (size && cost < (best?.cost ?? Infinity)) {
+        best = { x: spot.x, y: spot.y, radius, cost };
+      }
+    }
+    if (best) {
+      const { x, y, radius } = best;
+      occupy(best);
+      const box = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
+      placed.push({ picture, frame: box, shape: 'circle', caption: null });
+      if (stop) {
+        leaders.push({ x1: x, y1: y, x2: stop.x, y2: stop.y });
+      }
+    }
+  }
+  return { pictures: placed, leaders };
+}

@@ -1,0 +1,64 @@
+import type { CardSize } from '../../model/recap';
+import { CARD_HEIGHTS, CARD_WIDTH } from './cardTypes';
+
+const TYPE_SIZES = {
+  story: { date: 25, title: 176, subtitle: 54, note: 42, stop: 33, figure: 62, label: 25, pin: 23 },
+  square: {
+    date: 21,
+    title: 112,
+    subtitle: 40,
+    note: 30,
+    stop: 25,
+    figure: 44,
+    label: 20,
+    pin: 17,
+  },
+};
+
+const MARGINS = {
+  story: { side: 72, top: 104, bottom: 84, gap: 36, credits: 21 },
+  square: { side: 56, top: 50, bottom: 42, gap: 24, credits: 18 },
+};
+
+/** The measures that every design shares. */
+export interface Page {
+  isStory: boolean;
+  width: number;
+  height: number;
+  left: number;
+  top: number;
+  bottom: number;
+  /** Between the margins. */
+  measure: number;
+  gap: number;
+  /** The least of the card's height that its pictures or its map may be left with. */
+  leastHeroShare: number;
+  type: (typeof TYPE_SIZES)[CardSize] & { credits: number };
+}
+
+/** `tightness` under 1 sets a wordy card in smaller type. The credits keep their size. */
+export function pageOf(size: CardSize, tightness: number): Page {
+  const { side, top, bottom, gap, credits } = MARGINS[size];
+  const type = TYPE_SIZES[size];
+  const gently = Math.sqrt(tightness);
+  return {
+    isStory: size === 'story',
+    width: CARD_WIDTH,
+    height: CARD_HEIGHTS[size],
+    left: side,
+    top,
+    bottom: CARD_HEIGHTS[size] - bottom,
+    measure: CARD_WIDTH - 2 * side,
+    gap: gap * tightness,
+    leastHeroShare: 0.4 * tightness,
+    type: {
+      ...type,
+      credits,
+      title: type.title * tightness,
+      subtitle: type.subtitle * tightness,
+      figure: type.figure * tightness,
+      note: type.note * gently,
+      stop: type.stop * gently,
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { merged, moved, stacked, textLines, type Block } from './block';
+import { wrapText } from './wrapText';
+
+const LEADING = 1.24;
+/** In ems. */
+const ROW_GAP = 0.34;
+const COLUMN_GAP = 0.9;
+const LEAST_NAME_WIDTH = 7;
+/** Each name that has to wrap costs a setting this share of its type size. */
+const WRAP_COST = 0.035;
+
+interface Setting {
+  size: number;
+  columns: string[][][];
+  height: number;
+  score: number;
+}
+
+const indentFor = (count: number) => (count < 10 ? 1.15 : 1.7);
+
+function set(names: readonly string[], width: number, size: number, count: number): Setting | null {
+  const ems = (width / size - COLUMN_GAP * (count - 1)) / count - indentFor(names.length);
+  if (ems < LEAST_NAME_WIDTH) {
+    return null;
+  }
+  const rows = names.map(name => wrapText(name, 'headline', ems));
+  const each = Math.ceil(names.length / count);
+  const columns = Array.from({ length: count }, (_, at) => rows.slice(at * each, (at + 1) * each));
+  const heights = columns.map(column => column.flat().length * LEADING + column.length * ROW_GAP);
+  const wraps = rows.flat().length - rows.length;
+  return {
+    size,
+    columns,
+    height: (Math.max(...heights) - ROW_GAP) * size,
+    score: size / (1 + wraps * WRAP_COST),
+  };
+}
+
+/** The stops by number, in the columns and the type size that read best in the box. None is cut. */
+export function stopList(
+  names: readonly string[],
+  box: { width: number; height: number },
+  largest: number,
+  fewestColumns = 1,
+): Block & { size: number } {
+  let best: Setting | null = null;
+  for (let size = largest; !best || size > best.score; size *= 0.96) {
+    for (let count = fewestColumns; count <= 4; count++) {
+      const setting = set(names, box.width, size, count);
+      if (setting && setting.height <= box.height && setting.score > (best?.score ?? 0)) {
+        best = setting;
+      }
+    }
+  }
+
+  const { size, columns } = best;
+  const indent = indentFor(names.length) * size;
+  const pitch = (box.width + COLUMN_GAP * size) / columns.length;
+  let number = 0;
+  const row = (lines: string[]) =>
+    merged(
+      textLines([String(++number)], indent, {
+        face: 'headline',
+        size,
+        ink: 'accent',
+        leading: LEADING,
+      }),
+      moved(
+        textLines(lines, pitch - COLUMN_GAP * size - indent, {
+          face: 'headline',
+          size,
+          ink: 'strong',
+          leading: LEADING,
+        }),
+        indent,
+        0,
+      ),
+    );
+  const blocks = columns.map((rows, at) =>
+    moved(stacked(ROW_GAP * size, ...rows.map(row)), at * pitch, 0),
+  );
+  return { ...merged(...blocks), size };
+}

@@ -1,0 +1,80 @@
+import { cropOf, type CardPicture, type PlacedPicture } from '@walkday/core';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Drawing } from '../../../components/Drawing';
+import { Photo } from '../../../device/Photo';
+import { colors, radii } from '../../../theme';
+import { boxAt } from './boxAt';
+import { CardLine } from './CardLine';
+import { photoKeyOf, type CardPhotos } from './useCardPhotos';
+
+const TILE_RADIUS = 14;
+const RIM = 7;
+
+interface LoadingPhotoProps {
+  picture: CardPicture;
+  uri: string;
+  photos: CardPhotos;
+}
+
+function LoadingPhoto({ picture, uri, photos: { setDrawn, markBroken } }: LoadingPhotoProps) {
+  const key = photoKeyOf(picture);
+  useEffect(() => () => setDrawn(key, false), [key, setDrawn]);
+  return <Photo uri={uri} onLoad={() => setDrawn(key, true)} onError={() => markBroken(key)} />;
+}
+
+interface CardTileProps {
+  placed: PlacedPicture;
+  photos: CardPhotos;
+  scale: number;
+}
+
+export function CardTile({
+  placed: { picture, frame, shape, caption },
+  photos,
+  scale,
+}: CardTileProps) {
+  const radius = { bleed: 0, tile: TILE_RADIUS, circle: frame.width / 2 }[shape] * scale;
+  const uri = photos.sources[photoKeyOf(picture)]?.uri;
+  const rim = {
+    x: frame.x - RIM,
+    y: frame.y - RIM,
+    width: frame.width + 2 * RIM,
+    height: frame.height + 2 * RIM,
+  };
+  return (
+    <>
+      {shape === 'circle' && <View style={[styles.paper, boxAt(rim, scale)]} />}
+      <View
+        testID={`card-${picture.kind}`}
+        style={[styles.frame, boxAt(frame, scale), { borderRadius: radius }]}>
+        {picture.kind === 'drawing' ? (
+          <Drawing kind={picture.place.kind} seed={picture.place.id} title={picture.place.title} />
+        ) : (
+          uri && (
+            <View style={boxAt(cropOf(picture, frame), scale)}>
+              {/* Android decodes a photo for the size that it first has, so a new size starts anew. */}
+              <LoadingPhoto
+                key={Math.round(cropOf(picture, frame).width)}
+                picture={picture}
+                uri={uri}
+                photos={photos}
+              />
+            </View>
+          )
+        )}
+      </View>
+      {caption && (
+        <>
+          <View style={[styles.paper, boxAt(caption.frame, scale)]} />
+          <CardLine line={caption} color={colors.ink} scale={scale} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', backgroundColor: colors.sunken },
+  paper: { borderRadius: radii.pill, backgroundColor: colors.card },
+});
