@@ -8,7 +8,7 @@ import type { SketchLeg, SketchRoute } from '../sketch';
 import { MINUTE_MS } from '../time/calendar';
 import { cityClock } from '../time/cityTime';
 import { dayEndOf, type DayEnd } from '../time/dayEnd';
-import { placeInTrip, plannedArrivalOf } from '../trip/agenda';
+import { placeInTrip, plannedArrivalOf } from '../trip';
 
 export interface RecapStop {
   stop: Stop;
