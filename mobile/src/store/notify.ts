@@ -20,3 +20,6 @@ export const notify = (message: string, action?: NoticeAction): void =>
   show('info', message, action);
 
 export const notifyError = (message: string): void => show('error', message);
+
+/** For a notice that would cover what opens next, or whose action no longer applies. */
+export const dismissNotice = (): void => Toast.hide();

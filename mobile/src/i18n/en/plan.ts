@@ -94,7 +94,7 @@ export const plan = {
     many: '{{first}} and {{count}} more',
   },
   edited: {
-    moved: '{{title}} is now {{position}} of {{count}}',
+    moved: 'Now {{position}} of {{count}}',
     removed: 'Removed {{title}}',
     changed: 'Changed {{title}}',
     kept: 'Kept {{title}}',

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { formatDate, joinFacts } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
+import { dismissNotice } from '../../store/notify';
 import { selectEarlierVersion } from '../../store/planning/planningSlice';
 import { selectWalkTimes } from '../../store/routing/routingSlice';
 import { spacing } from '../../theme';
@@ -40,17 +41,20 @@ export function DayPlan({ trip }: { trip: Trip }) {
   const isAhead = !isOver && !isUnderWay;
   const fixes = useFixes(trip, walkTimes, !isAhead || !isFocused || isDragging || isPlanning);
 
-  const open = useMemo(
-    () => ({
-      day: () => setSheet({ kind: 'day' }),
-      start: () => setSheet({ kind: 'start' }),
-      rename: () => setSheet({ kind: 'rename' }),
-      replan: () => setSheet({ kind: 'replan' }),
-      story: (place: Place) => setSheet({ kind: 'story', place }),
-      visit: (place: Place | null) => setSheet({ kind: 'visit', place }),
-    }),
-    [],
-  );
+  const open = useMemo(() => {
+    const show = (opened: OpenSheet) => {
+      dismissNotice();
+      setSheet(opened);
+    };
+    return {
+      day: () => show({ kind: 'day' }),
+      start: () => show({ kind: 'start' }),
+      rename: () => show({ kind: 'rename' }),
+      replan: () => show({ kind: 'replan' }),
+      story: (place: Place) => show({ kind: 'story', place }),
+      visit: (place: Place | null) => show({ kind: 'visit', place }),
+    };
+  }, []);
 
   const subtitle = joinFacts(formatDate(trip.date), t('plan.from', { clock: trip.startTime }));
   return (

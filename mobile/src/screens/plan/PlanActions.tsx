@@ -6,7 +6,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { startWalk } from '../../store/guidance/walkThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { notify } from '../../store/notify';
+import { dismissNotice, notify } from '../../store/notify';
 import { saveTrip } from '../../store/planning/editTrip';
 
 interface PlanActionsProps {
@@ -38,6 +38,7 @@ export const PlanActions = memo(function Actions({ trip, isEmpty, isPlanning }: 
     notify(t('plan.savedNotice'));
   };
   const go = () => {
+    dismissNotice();
     dispatch(startWalk(tripId));
     // Back to the walk when it lies underneath, and not a second one on top.
     navigation.navigate('Navigation', { tripId }, { pop: true });

@@ -82,7 +82,6 @@ export function usePlanEdits(tripId: string) {
           ({ after }, changes) =>
             joinFacts(
               t('plan.edited.moved', {
-                title: titleIn(after, placeId),
                 position: indexOf(after, placeId) + 1,
                 count: after.stops.length,
               }),

@@ -1,5 +1,6 @@
 import { stopsBehind, type Place, type Trip } from '@walkday/core';
 import { DayPickerSheet } from '../../../components/DayPickerSheet';
+import { StorySheet } from '../../../components/StorySheet';
 import type { PlanEdits } from '../usePlanEdits';
 import { RenameSheet } from './RenameSheet';
 import { ReplanSheet } from './ReplanSheet';
@@ -23,7 +24,7 @@ interface PlanSheetsProps {
 export function PlanSheets({ sheet, trip, edits, onChange }: PlanSheetsProps) {
   const onClose = () => onChange(null);
   const common = { trip, edits, onClose };
-  const story = (_place: Place) => null;
+  const story = (place: Place) => <StorySheet place={place} date={trip.date} onClose={onClose} />;
 
   switch (sheet.kind) {
     case 'day':

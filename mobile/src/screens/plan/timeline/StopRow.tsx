@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentSoft,
   },
   faint: { backgroundColor: colors.hairline },
-  words: { flex: 1, justifyContent: 'center', marginLeft: COLUMN_GAP + 2 },
+  words: { flex: 1, justifyContent: 'center', marginLeft: COLUMN_GAP },
   warning: {
     alignSelf: 'flex-start',
     marginTop: spacing.xs,
