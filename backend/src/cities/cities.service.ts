@@ -6,12 +6,15 @@ import {
 } from '@nestjs/common';
 import { findBuiltInCity, type City } from '@walkday/core';
 import { Gazetteer } from './gazetteer/gazetteer';
+import { LocalNames } from './local-names';
 
 @Injectable()
 export class CitiesService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(CitiesService.name);
   private readonly stopping = new AbortController();
   private loading: Promise<Gazetteer> | undefined;
+
+  constructor(private readonly localNames: LocalNames) {}
 
   /** The index is built behind the server's start, to be ready for the first search. */
   onApplicationBootstrap(): void {
@@ -27,7 +30,7 @@ export class CitiesService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async search(query: string): Promise<City[]> {
-    return (await this.gazetteer()).search(query).map(({ city }) => city);
+    return this.localNames.improve((await this.gazetteer()).search(query));
   }
 
   /** A built-in or searched city. A built-in one never waits for the index. */

@@ -6,6 +6,8 @@ export const MAX_CITY_RESULTS = 10;
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670]/g;
 const UNSPOKEN = /['`\u00ad\u02b9-\u02bf\u0640\u05f3\u200b-\u200f\u2018\u2019\ufeff]/g;
 const SEPARATORS = /[^a-z0-9\u00c0-\uffff]|[\u05be\u060c\u2000-\u206f\u2212\u3001\u3002\u30fb]/;
+/** Most of the gazetteer's names, which need none of the work below. */
+const PLAIN_WORD = /^[A-Za-z]+$/;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA = 0x60;
 
@@ -54,7 +56,8 @@ const joinWords = (words: string[]): string =>
   words.map((word, at) => (at < words.length - 1 && LONG_FORMS.get(word)) || word).join('');
 
 /** What is left of a name without case, accents, spaces and punctuation. */
-export const foldName = (text: string): string => joinWords(wordsOf(text));
+export const foldName = (text: string): string =>
+  PLAIN_WORD.test(text) ? text.toLowerCase() : joinWords(wordsOf(text));
 
 export interface QueryReading {
   /** The start of a city's folded name. */

@@ -5,7 +5,7 @@ import { foldName, OTHER_COUNTRY_NAMES } from '@walkday/core';
 export interface Area {
   country: string;
   region: string;
-  /** Every folded name that a query may give either of them. */
+  /** Every folded name that a query may give either of them, and the "city" of "Malacca City". */
   names: string[];
 }
 
@@ -59,7 +59,7 @@ export class Areas {
       const region = this.regionNames.get(code) ?? '';
       const letters = POSTAL_CODES[code] ?? regionCode.replace(/.*\d.*/, '');
       const regionNames = [region, letters].map(foldName).filter(Boolean);
-      area = { country, region, names: [...names, ...regionNames] };
+      area = { country, region, names: [...names, ...regionNames, 'city'] };
       this.areas.set(code, area);
     }
     return area;

@@ -11,9 +11,10 @@ import {
   type QueryReading,
 } from '@walkday/core';
 import { Areas, type Area } from './areas';
-import { guessLocalName } from './localName';
-import { NameIndex, type NameLookup } from './nameIndex';
-import { BUILT_IN_POINTS, fameOf, matchPoints } from './ranking';
+import { foldHan } from './han';
+import { guessLocalName } from './local-name';
+import { NameIndex, type NameLookup } from './name-index';
+import { fameOf, scoreOf, type Ranked } from './ranking';
 import { readGazetteerFile, rowAt, rowOffsets, type GazetteerRow } from './rows';
 
 export interface FoundCity {
@@ -21,11 +22,10 @@ export interface FoundCity {
   row: GazetteerRow;
 }
 
-interface Entry {
+interface Entry extends Ranked {
   /** Where its row starts in the file, which is decoded only for the few that are shown. */
   offset: number;
   geonamesId: number;
-  fame: number;
   area: Area;
 }
 
@@ -33,11 +33,12 @@ const SEARCHED_ID_PREFIX = 'gn-';
 const SAME_CITY_METERS = 25_000;
 const WORK_SLICE_MS = 5;
 
+const keyOf = (name: string) => foldHan(foldName(name));
+
 /** Every town of 500 people or more, by any of its names. */
 export class Gazetteer {
   private readonly entries: Entry[] = [];
   private readonly names = new NameIndex();
-  private readonly builtIn = new Map<number, City>();
 
   private constructor(private readonly file: Buffer) {}
 
@@ -81,12 +82,13 @@ export class Gazetteer {
     const areas = new Areas();
     for (const offset of rowOffsets(this.file)) {
       const row = rowAt(this.file, offset);
-      const main = foldName(row.name);
-      for (const name of new Set([main, ...row.otherNames.map(foldName)])) {
+      const main = keyOf(row.name);
+      for (const name of new Set([main, ...row.otherNames.map(keyOf)])) {
         this.names.add(name, this.entries.length, name === main);
       }
       const area = areas.of(row.countryCode, row.regionCode);
-      this.entries.push({ offset, geonamesId: row.geonamesId, fame: fameOf(row), area });
+      const { geonamesId } = row;
+      this.entries.push({ offset, geonamesId, fame: fameOf(row), initial: main.charAt(0), area });
       yield;
     }
     yield* this.names.seal();
@@ -105,25 +107,28 @@ export class Gazetteer {
     if (!entry) {
       throw new Error(`The gazetteer has no row for the built-in city ${city.id}`);
     }
-    entry.fame += BUILT_IN_POINTS;
-    this.builtIn.set(entry.geonamesId, city);
+    entry.builtIn = city;
     const row = this.entries.indexOf(entry);
     for (const name of builtInNames(city)) {
-      this.names.add(foldName(name), row, name === city.name || name === city.localName);
+      this.names.add(keyOf(name), row, name === city.name || name === city.localName);
     }
   }
 
   private bestEntries(readings: QueryReading[], names: NameLookup): Entry[] {
     let best: { entry: Entry; score: number }[] = [];
     for (const reading of readings) {
-      for (const match of names.find(reading.name)) {
+      for (const match of names.find(foldHan(reading.name))) {
         const entry = this.entries[match.row];
         if (!entry || (reading.guessed && !match.whole)) {
           continue;
         }
-        const score = entry.fame + matchPoints(match, reading);
-        const toBeat = best.find(one => one.entry === entry) ?? best[MAX_CITY_RESULTS - 1];
-        if (score > (toBeat?.score ?? -Infinity) && namesArea(reading.area, entry.area.names)) {
+        const score = scoreOf(entry, match, reading);
+        const last = best[MAX_CITY_RESULTS - 1];
+        if ((last && score <= last.score) || !namesArea(reading.area, entry.area.names)) {
+          continue;
+        }
+        const toBeat = best.find(one => one.entry === entry) ?? last;
+        if (!toBeat || score > toBeat.score) {
           best = [...best.filter(one => one !== toBeat), { entry, score }];
           best.sort((a, b) => b.score - a.score);
         }
@@ -132,9 +137,9 @@ export class Gazetteer {
     return best.map(({ entry }) => entry);
   }
 
-  private describe({ offset, geonamesId, area }: Entry): FoundCity {
+  private describe({ offset, geonamesId, area, builtIn }: Entry): FoundCity {
     const row = rowAt(this.file, offset);
-    const city = this.builtIn.get(geonamesId) ?? {
+    const city = builtIn ?? {
       id: `${SEARCHED_ID_PREFIX}${geonamesId}`,
       name: row.name,
       localName: guessLocalName(row),

@@ -1,5 +1,5 @@
-import type { QueryReading } from '@walkday/core';
-import type { NameMatch } from './nameIndex';
+import type { City, QueryReading } from '@walkday/core';
+import { isLatin, type NameMatch } from './name-index';
 import type { GazetteerRow } from './rows';
 
 // Scores are in powers of ten: one point is worth ten times the population.
@@ -13,7 +13,9 @@ const FEATURE_POINTS: Record<string, number> = {
   PPLW: -1.5, // destroyed
 };
 const SMALLEST_POPULATION = 500;
-export const BUILT_IN_POINTS = 1.5;
+const WHOLE_NAME_POINTS = 3;
+const MAIN_NAME_POINTS = 1.8;
+const BUILT_IN_POINTS = 1.5;
 
 /** Size alone would put Dayton above Venice, so the number of names it goes by counts too. */
 export function fameOf({ population, otherNames, featureCode }: GazetteerRow): number {
@@ -24,8 +26,22 @@ export function fameOf({ population, otherNames, featureCode }: GazetteerRow): n
   );
 }
 
-export function matchPoints({ whole, main }: NameMatch, { name, guessed }: QueryReading): number {
+export interface Ranked {
+  fame: number;
+  /** The first letter of the folded main name. */
+  initial: string;
+  builtIn?: City;
+}
+
+export function scoreOf(city: Ranked, match: NameMatch, { name, guessed }: QueryReading): number {
+  // Where the end of the name was guessed, its being whole says little.
+  const score = city.fame + (match.whole && !guessed ? WHOLE_NAME_POINTS : 0);
+  if (match.main) {
+    return score + MAIN_NAME_POINTS + (city.builtIn ? BUILT_IN_POINTS : 0);
+  }
+  // An other name with another initial is often a former one, as Salem is for Jerusalem.
+  const unlike = name[0] !== city.initial && isLatin(name);
   // A few letters begin one of the many other names of nearly every famous city.
-  const otherNamePoints = whole ? 0 : Math.min(0, 0.7 * (name.length - 6));
-  return (whole ? 3 : 0) + (main ? 1.5 : otherNamePoints) - (guessed ? 3 : 0);
+  const lettersShort = match.whole ? 0 : Math.max(0, 6 - name.length);
+  return score - Number(unlike) - 0.7 * lettersShort;
 }

@@ -57,10 +57,12 @@ const entryEnds = (span: Span, gap: number): Span =>
   gap > 0 && gap < span.close - span.open ? { lastEntry: span.close - gap, ...span } : span;
 
 /** Applies a note to one day. `nearestGap` is the least gap that its last entry has on any day. */
-export function amend(spans: Span[], note: Statement, nearestGap: number): Span[] {
+export function amend(
+  spans: Span[],
+  note: Exclude<Statement, OpenStatement>,
+  nearestGap: number,
+): Span[] {
   switch (note.kind) {
-    case 'open':
-      return spans;
     case 'closed':
       return [];
     case 'break':

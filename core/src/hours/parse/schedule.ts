@@ -97,7 +97,8 @@ export function buildSchedule(statements: Statement[]): Cell[] {
 
   // A last entry counts back from the close, so it waits for every other note.
   const isLastEntry = ({ kind }: Statement) => Number(kind.startsWith('lastEntry'));
-  for (const note of [...statements].sort((a, b) => isLastEntry(a) - isLastEntry(b))) {
+  const notes = statements.filter(statement => statement.kind !== 'open');
+  for (const note of notes.sort((a, b) => isLastEntry(a) - isLastEntry(b))) {
     certain(
       note.kind !== 'closesAt' || !note.days || isOpen(note),
       'a day has only a closing time',

@@ -2,6 +2,7 @@ import { foldName } from '@walkday/core';
 import { distance } from 'fastest-levenshtein';
 import { transliterate } from 'transliteration';
 import { localeOf } from './areas';
+import { simplified } from './han';
 import type { GazetteerRow } from './rows';
 
 /** The letters of a language, where its script alone would let its neighbours' names in. */
@@ -11,13 +12,14 @@ const ALPHABETS: Record<string, string> = {
   bg: 'а-ъьюя',
   sr: 'а-ик-шђјљњћџ',
   ar: '\\u0621-\\u064a',
-  ja: '\\p{Script=Han}\\p{Script=Hiragana}ヶ',
+  ja: '\\p{Script=Han}ヶ',
   ko: '\\p{Script=Hangul}',
   zh: '\\p{Script=Han}',
   yue: '\\p{Script=Han}',
 };
 
-const soundOf = (name: string) => foldName(transliterate(name));
+/** Without these, the Russian spelling of a Ukrainian city would sound as close as its own. */
+const UKRAINIAN_SOUNDS = { и: 'y', г: 'h', Г: 'H' };
 
 /**
  * The gazetteer marks no languages, so this is the name in the country's own letters that sounds
@@ -29,10 +31,14 @@ export function guessLocalName({ name, otherNames, countryCode }: GazetteerRow):
     return name;
   }
   const letters = new RegExp(`^[${ALPHABETS[language] ?? `\\p{Script=${script}}`} -]+$`, 'iu');
+  const replace = language === 'uk' ? UKRAINIAN_SOUNDS : {};
+  const soundOf = (text: string) => foldName(transliterate(text, { replace }));
   const sound = soundOf(name);
+  const inOwnCharacters = (other: string) =>
+    Number((simplified(other) === other) === (script === 'Hans'));
   const [closest] = otherNames
     .filter(other => letters.test(other))
     .map(other => ({ other, gap: distance(sound, soundOf(other)) }))
-    .sort((a, b) => a.gap - b.gap);
-  return closest?.other ?? name;
+    .sort((a, b) => a.gap - b.gap || inOwnCharacters(b.other) - inOwnCharacters(a.other));
+  return closest && script === 'Hans' ? simplified(closest.other) : (closest?.other ?? name);
 }
