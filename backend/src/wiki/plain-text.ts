@@ -1,15 +1,16 @@
 import { decodeHTML } from 'entities';
 
+const withoutTags = (html: string): string =>
+  html.replace(/<\/?(?:br|p|li|div|td)\b[^<>]*>/gi, ' ').replace(/<\/?[a-z][^<>]*>/gi, '');
+
 /** Text as a card shows it: no tags, entities, bold marks or odd spacing. */
 export function plainText(html: string): string {
-  const withoutTags = html
-    .replace(/<\/?(?:br|p|li|div|td)\b[^<>]*>/gi, ' ')
-    .replace(/<\/?[a-z][^<>]*>/gi, '');
-  return decodeHTML(withoutTags)
+  // Editors also leave tags that were escaped by mistake.
+  return withoutTags(decodeHTML(withoutTags(html)))
     .normalize('NFC')
     .replace(/'{2,}|\[\[|\]\]|\{\{|\}\}|[\u200b\u200e\u200f\u00ad\ufeff]/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/\( ?\)/g, '')
+    .replace(/\( ?\)|\[\]/g, '')
     .replace(/ +([,.;](?: |$))/g, '$1')
     .replace(/ {2}/g, ' ')
     .trim();

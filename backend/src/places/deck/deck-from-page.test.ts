@@ -24,6 +24,7 @@ test.each([
   ['Old.<!-- hidden | name=Y --> {{dead link|date=2020}}', 'Old.'],
   ['[[File:A.jpg|thumb|A [[view]]]]Tall <b>tower</b>.', 'Tall tower.'],
   ["Pay $$ or $& or $' here.", "Pay $$ or $& or $' here."],
+  ['The 18&lt;sup&gt;th&lt;/sup&gt; hall [].', 'The 18th hall.'],
   ['Costs {{USD|1}} or {{USD|2}}.', 'Costs $1 or $2.'],
 ])('"%s" reads as "%s"', (content, summary) => {
   expect(placeOf({ content }).summary).toBe(summary);
@@ -57,7 +58,8 @@ test.each([
   { name: '' },
   { name: 'Jazz Festival' },
   { name: 'Segway Tours' },
-  { name: 'Hotel Excelsior' },
+  { name: 'Hotel del Mar' },
+  { name: 'The Castle Inn' },
   { hours: 'Permanently closed' },
   { content: 'Demolished in 2019.' },
 ])('a sight with %j is left out', fields => {
@@ -69,6 +71,7 @@ test('of things to do and buy, only lasting places and markets are kept', () => 
   expect(
     titlesOf(
       ...named('do', 'Botanical Garden', 'Golf Park', 'Cooking with us', 'Opera Week'),
+      listing({ name: 'Celtic Park', ...AT, content: 'A football ground.' }, 'do'),
       ...named('buy', 'Flea Market', 'Museum Shop', 'Christmas Market'),
       ...named('eat', 'Market Hall'),
       `<!-- ${named('see', 'Hidden Tower')} -->`,
@@ -94,6 +97,10 @@ test.each([
   ['Nanzen-ji', '', 'sacred'],
   ['Keyhole View', '', 'viewpoint'],
   ['Latin Quarter', '', 'neighbourhood'],
+  ['Olvera Street', '', 'neighbourhood'],
+  ['Hill House', 'On Colquhoun Street', 'landmark'],
+  ['Bidwell Bar Bridge', '', 'landmark'],
+  ['Derby Market Hall', '', 'market'],
   ['Grand Bazaar', '', 'market'],
   ['Carnavalet', 'This is a museum in two mansions near the park.', 'museum'],
   ['Tabularium', 'Records of ancient Rome.', 'landmark'],
@@ -119,6 +126,8 @@ test.each([
   ['Free. Parking $15', 'Free. Parking $15', 'free'],
   ['Free on Th, otherwise adults $10, seniors $5', 'Otherwise adults $10', 'ticketed'],
   ['Children under 12 free, adults €4,50, students and seniors €2', 'Adults €4,50', 'ticketed'],
+  ['Free. Special exhibitions: £5 adult, £3 child', 'Free', 'free'],
+  ['Adults, £7; concessions and family tickets are sold', '£7', 'ticketed'],
   ['$8 suggested donation', '$8 suggested donation', null],
   ['', null, null],
 ])('the price "%s" is shown as "%s", %s', (price, priceText, entry) => {

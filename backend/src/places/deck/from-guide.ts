@@ -22,6 +22,8 @@ import { localNameFromAlt, withoutQualifier } from './names';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_HOURS_LENGTH = 600;
+// Many a "Park" or "Forum" is somewhere to watch a match or a show.
+const VENUE = /\b(?:stadium|football|cinema|theat(?:er|re)|concert hall|amusement)\b/i;
 
 function isLastingPlace({ type, headings, fields }: Listing): boolean {
   const { name = '' } = fields;
@@ -36,7 +38,7 @@ function isLastingPlace({ type, headings, fields }: Listing): boolean {
     case 'see':
       return true;
     case 'do':
-      return kind !== null && !isPastime(name);
+      return kind !== null && !isPastime(name) && !VENUE.test(firstSentence(fields.content ?? ''));
     case 'buy':
       return kind === 'market';
   }

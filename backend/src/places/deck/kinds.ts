@@ -26,7 +26,7 @@ const KIND_WORDS: [PlaceKind, RegExp][] = [
   ],
   [
     'market',
-    anyOf(`markets?, marketplace, bazaar, souk, souq, mercato, mercado, mercat, marche, *markt,
+    anyOf(`markets?, market hall, marketplace, bazaar, souk, souq, mercato, mercado, mercat, marche, *markt,
       markthalle, kauppahalli`),
   ],
   [
@@ -37,7 +37,7 @@ const KIND_WORDS: [PlaceKind, RegExp][] = [
   [
     'neighbourhood',
     anyOf(`neighbou?rhood, district, quarter, quartier, barrio, old (?:town|city), altstadt,
-      chinatown, medina, street, avenue, boulevard, lane, waterfront`),
+      chinatown, medina, ^\\D+ (?:street|avenue|boulevard|lane)$, waterfront`),
   ],
   [
     'landmark',
@@ -47,7 +47,7 @@ const KIND_WORDS: [PlaceKind, RegExp][] = [
       fontana, column, obelisk, pyramid, ruins?, forum, fora, amphitheatre, odeon, baths, terme,
       aqueduct, walls?, mausoleum, tomb, catacombe?s, lighthouse, windmills?, (?:town|city) hall,
       parliament, capitol, opera, library, acropolis, archaeological site, ancient [a-z]+, mansion,
-      historic (?:house|building|site), landmark, pier`),
+      historic (?:house|building|site), landmark, pier, (?:house|hall|building|mill)$`),
   ],
   ['other', anyOf('zoo, aquarium, planetarium, observatory')],
 ];
@@ -118,7 +118,8 @@ export const isPassing = (name: string): boolean =>
 export const isPassingSection = (heading: string): boolean =>
   /\b(?:events?|festivals?|tours?|itinerar(?:y|ies)|cruises?|classes|nightlife)\b/i.test(heading);
 
-const HOSPITALITY = anyOf('restaurant, cafe, bar, pub, inn, hotel, hostel, nightclub, supermarket');
+const HOST = '(?:restaurant|cafe|bar|pub|inn|hotel|hostel|nightclub|supermarket)';
+const HOSPITALITY = anyOf(`^(?:the )?${HOST}, ${HOST}$`);
 const PASTIME = anyOf(`club, golf, cinemas?, theat(?:er|re), playhouse, spa, fitness, gym, karaoke,
   casino, bowling, rink, stadium, arena, raceway, racecourse, school, leisure, sports?, playground,
   (?:water|theme|amusement|skate|car|business|industrial|retail|science) ?park, waterworks, mall`);
@@ -129,7 +130,7 @@ const EVERYDAY = anyOf(`station, airport, hospital, university, college, company
 
 export const isHospitality = (name: string): boolean =>
   // A French hôtel de ville or Hôtel-Dieu lets no rooms.
-  fold(name.replace(/h[oô]tel[- ](?:d[eu']|dieu|des)/i, '')).search(HOSPITALITY) >= 0 &&
+  fold(name.replace(/h[oô]tel[- ](?:des?|du|dieu|d')\b/i, '')).search(HOSPITALITY) >= 0 &&
   kindFromWords(name) !== 'museum';
 
 export const isPastime = (name: string): boolean => fold(name).search(PASTIME) >= 0;

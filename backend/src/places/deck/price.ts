@@ -29,13 +29,14 @@ function entryOf(price: string): Place['entry'] {
   return /\b(?:fees?|prices?|tickets?) var(?:y|ies)/i.test(price) ? 'ticketed' : null;
 }
 
-function briefly(price: string): string {
+function briefly(price: string, entry: Place['entry']): string {
   if (price.length <= MAX_PRICE_LENGTH) {
     return price;
   }
   const clauses = clausesOf(price);
-  const main = clauses.find(clause => /adult|general/i.test(clause) && AMOUNT.test(clause));
-  return shorten(main ?? clauses[0] ?? price, MAX_PRICE_LENGTH);
+  const amounts = entry === 'ticketed' ? clauses.filter(clause => AMOUNT.test(clause)) : [];
+  const main = amounts.find(clause => /adult|general/i.test(clause)) ?? amounts[0] ?? clauses[0];
+  return shorten(main ?? price, MAX_PRICE_LENGTH);
 }
 
 /** The guide's free-text price as a line for a card, and whether the way in needs a ticket. */
@@ -47,6 +48,7 @@ export function readPrice(text: string): Pick<Place, 'entry' | 'priceText'> {
     )
     .replace(/^free(?: admission| entry| entrance)?\.?$/i, 'Free')
     .replace(/\.$/, '');
-  const brief = briefly(price).replace(/^[a-z](?=[a-z]{2})/, letter => letter.toUpperCase());
-  return { entry: entryOf(price), priceText: brief || null };
+  const entry = entryOf(price);
+  const brief = briefly(price, entry).replace(/^[a-z](?=[a-z]{2})/, first => first.toUpperCase());
+  return { entry, priceText: brief || null };
 }

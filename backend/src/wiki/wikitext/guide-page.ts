@@ -21,6 +21,8 @@ export interface GuidePage {
   districtTitles: string[];
 }
 
+// The library's time grows with the square of what it is given, and anyone can edit a page.
+const MAX_LISTING_SOURCE = 8000;
 const MAX_INTRODUCTION_SOURCE = 6000;
 const STATUS = /^(?:outline|usable|guide|star) ?(\w+)$/;
 
@@ -45,7 +47,7 @@ function listingType({ name, source, headings }: TemplateSource): ListingType | 
 
 function readListing(template: TemplateSource): Listing[] {
   const type = LISTING_TEMPLATES.includes(template.name) && listingType(template);
-  if (!type) {
+  if (!type || template.source.length > MAX_LISTING_SOURCE) {
     return [];
   }
   const fields = readListingFields(template.source);
@@ -61,7 +63,9 @@ function readDistrictTitles({ source }: TemplateSource): string[] {
 
 /** Reads the source of a Wikivoyage page. */
 export function parseGuidePage(wikitext: string): GuidePage {
-  const page = withoutComments(wikitext).replace(/\r\n?/g, '\n');
+  const page = withoutComments(wikitext)
+    .replace(/\r\n?/g, '\n')
+    .replace(/[ \t]{2,}/g, ' ');
   const templates = scanTemplates(page);
   const [, lat, lon] = (templates.find(({ name }) => name === 'geo')?.source.slice(0, -2) ?? '')
     .split('|')

@@ -64,7 +64,7 @@ const withLinksAsText = (source: string): string =>
   withoutMedia(source)
     .replace(/\[\[[^[\]|/]+\/([^[\]|]+)\]\]/g, '$1') // [[Tokyo/Ueno]] reads as Ueno.
     .replace(/\[\[(?:[^[\]|]*\|)?([^[\]]*)\]\]/g, '$1')
-    .replace(/(?<!url\s*=\s*)\[(?:https?:)?\/\/[^\s[\]]*([^[\]]*)\]/g, (_link, label: string) =>
+    .replace(/\[(?<!url ?= ?\[)(?:https?:)?\/\/[^\s[\]]*([^[\]]*)\]/g, (_link, label: string) =>
       label.trim(),
     )
     .replace(/<br\s*\/?>/gi, '; ')
