@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { findBuiltInCity, placeFromStarter, starterRecordSchema } from '@walkday/core';
 import { makeTempDir } from '../../test/app';
-import { addGuide, addStarterArticles } from '../../test/wiki/content';
+import { addGuide, addStarterArticles, listing } from '../../test/wiki/content';
 import { standInForEachTest, troubles } from '../../test/wiki/stand-in-wiki';
 import { harvest } from './harvest';
 import { createDeckBuilder } from './live/create-deck-builder';
@@ -35,6 +35,18 @@ test('a harvested file loads as the live deck', async () => {
   const loaded = file.map(record => placeFromStarter('rome', starterRecordSchema.parse(record)));
   expect(loaded).toEqual((await job.builder.build(rome)).value);
   expect(lines).toEqual([expect.stringMatching(/^\[1\/1] Rome: 60 places, \d\d with photos$/)]);
+});
+
+test('a bundled deck gains no place that is far out or shares a spot', async () => {
+  const [rome] = job.cities;
+  wiki.content.wikivoyage.Rome = [
+    listing({ name: 'Far Tower', lat: rome.lat + 0.07, long: rome.lon, hours: 'Ask' }),
+    listing({ name: 'Near Tower', lat: rome.lat, long: rome.lon, hours: 'Ask' }),
+    listing({ name: 'Its Roof', lat: rome.lat, long: rome.lon }),
+  ].join('');
+  await harvest({ ...job, cities: [rome] });
+  const file = JSON.parse(readFileSync(path.join(job.decksFolder, 'rome.json'), 'utf8'));
+  expect(file.slice(40)).toMatchObject([{ title: 'Near Tower', rank: 41 }]);
 });
 
 test('a city whose sources fail is left alone, and a second run does only that one', async () => {

@@ -1,7 +1,15 @@
 import { existsSync } from 'node:fs';
 import { appendFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { formatDataFile, starterFromPlace, type City } from '@walkday/core';
+import {
+  distanceMeters,
+  foldName,
+  formatDataFile,
+  loadStarterDeck,
+  starterFromPlace,
+  type City,
+  type Place,
+} from '@walkday/core';
 import { messageOf } from '../wiki/wiki-error';
 import type { DeckBuilder } from './live/deck-builder';
 
@@ -15,12 +23,30 @@ export interface HarvestJob {
 }
 
 const MAX_FAILURES_IN_A_ROW = 3;
+const WALKING_REACH_METERS = 5000;
+
+/** A bundled deck is held to more than a live one: what it gains is in reach and repeats nothing. */
+async function fitToBundle(city: City, places: Place[]): Promise<Place[]> {
+  const bundled = new Set((await loadStarterDeck(city.id)).map(({ id }) => id));
+  const seen = new Set<string>();
+  const kept: Place[] = [];
+  for (const place of places) {
+    const marks = [foldName(place.title), `${place.lat},${place.lon}`];
+    const isInReach = distanceMeters(city, place) <= WALKING_REACH_METERS;
+    if (bundled.has(place.id) || (isInReach && !marks.some(mark => seen.has(mark)))) {
+      marks.forEach(mark => seen.add(mark));
+      kept.push({ ...place, rank: kept.length + 1 });
+    }
+  }
+  return kept;
+}
 
 async function harvestCity(city: City, { builder, decksFolder }: HarvestJob): Promise<string> {
-  const { value: places, faults } = await builder.build(city);
+  const { value, faults } = await builder.build(city);
   if (faults.length > 0) {
     throw new Error(faults.join('; '));
   }
+  const places = await fitToBundle(city, value);
   // Renamed into place, so that a stop never leaves half a file.
   const file = path.join(decksFolder, `${city.id}.json`);
   await writeFile(`${file}.tmp`, formatDataFile(places.map(starterFromPlace)));

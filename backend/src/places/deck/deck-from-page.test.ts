@@ -167,6 +167,11 @@ test('listings of one place are merged, and namesakes far apart are not', () => 
   expect(deck.find(({ id }) => id === 'c-q7')).toMatchObject({ priceText: '€2', lat: 41.9 });
 });
 
+test('a park pinned at its gate and at its middle is one place', () => {
+  const pins = [41.9, 41.91].map(lat => listing({ name: 'City Park', lat, long: 12.5 }));
+  expect(titlesOf(...pins)).toEqual(['City Park']);
+});
+
 test('any soup of wikitext gives valid places', () => {
   const piece = fc.constantFrom(
     ...[

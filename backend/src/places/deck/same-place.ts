@@ -1,16 +1,19 @@
-import { distanceMeters, type LatLon } from '@walkday/core';
+import { distanceMeters, type LatLon, type PlaceKind } from '@walkday/core';
 import type { Candidate } from './candidate';
 import { nameKeys } from './names';
 
 export interface Identity {
   title: string;
   localName: string;
+  kind: PlaceKind | null;
   position: LatLon | null;
   wikipediaTitle: string | null;
   wikidataId?: string;
 }
 
-const SAME_NAME_METERS = 400;
+// One source pins a park at its gate, and another at its middle.
+const sameNameMeters = (kind: PlaceKind | null) =>
+  kind === 'park' || kind === 'neighbourhood' ? 1500 : 400;
 // A name that recurs across a page ("Fountain") is compared with its latest few bearers only.
 const MAX_NAMESAKES = 20;
 
@@ -39,7 +42,7 @@ export class PlaceIndex<T> {
   }
 
   find(identity: Identity): T | undefined {
-    const { position } = identity;
+    const { position, kind } = identity;
     return (
       referenceKeys(identity)
         .map(key => this.byReference.get(key))
@@ -50,7 +53,7 @@ export class PlaceIndex<T> {
           other =>
             !position ||
             !other.position ||
-            distanceMeters(position, other.position) <= SAME_NAME_METERS,
+            distanceMeters(position, other.position) <= sameNameMeters(kind),
         )?.entry
     );
   }
