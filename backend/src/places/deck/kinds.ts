@@ -26,7 +26,7 @@ const KIND_WORDS: [PlaceKind, RegExp][] = [
   ],
   [
     'market',
-    anyOf(`markets?, market hall, marketplace, bazaar, souk, souq, mercato, mercado, mercat, marche, *markt,
+    anyOf(`markets?(?: hall)?, marketplace, bazaar, souk, souq, mercato, mercado, mercat, marche, *markt,
       markthalle, kauppahalli`),
   ],
   [
