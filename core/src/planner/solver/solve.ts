@@ -36,7 +36,8 @@ export function* solve(original: Problem): Search<Schedule> {
   const places = problem.visits.filter(visit => !visit.isBreak).length;
   const first = yield* firstTour(problem);
   if (places <= MAX_PROVEN_PLACES) {
-    return yield* exactSearch(problem, yield* localSearch(problem, first, warmUpWork(places)));
+    const good = yield* localSearch(problem, first, warmUpWork(places));
+    return yield* exactSearch(problem, yield* polish(problem, good));
   }
   const found = yield* localSearch(problem, first, searchWork(places));
   return yield* reordered(problem, yield* polish(problem, found));
