@@ -16,7 +16,7 @@ export default defineConfig({
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],
   webServer: {
-    command: 'node ../backend/dist/main.js',
+    command: 'bash scripts/serve-e2e.sh',
     url: `${baseURL}/health`,
     timeout: 120_000,
     env: {

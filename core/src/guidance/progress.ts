@@ -55,6 +55,15 @@ export const arriveAtStop = (trip: Trip, placeId: string, now: Instant): Trip =>
 export const skipStop = (trip: Trip, placeId: string): Trip =>
   settleNextStop(trip, placeId, { skipped: true });
 
+/** Takes back a skip, as long as no later stop has been settled since. */
+export function undoSkip(trip: Trip, placeId: string): Trip {
+  const last = trip.stops[stopsBehind(trip) - 1];
+  const stops = trip.stops.map(stop => (stop === last ? { ...stop, skipped: false } : stop));
+  const undone = { ...trip, stops, guidedStopsUsed: trip.guidedStopsUsed - 1 };
+  const isNextAgain = last?.skipped && stopsToReach(undone)[0]?.place.id === placeId;
+  return trip.state === 'active' && isNextAgain ? undone : trip;
+}
+
 /** Go: the trip is under way, and starts from here and now. */
 export function setOut(trip: Trip, position: LatLon | null, context: TripContext): Trip {
   return {

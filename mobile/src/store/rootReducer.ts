@@ -5,6 +5,7 @@ import { daySlice } from './day/daySlice';
 import { decisionsSlice } from './decisions/decisionsSlice';
 import { decksSlice } from './decks/decksSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
+import { guidanceSlice } from './guidance/guidanceSlice';
 import { launchedReducer, localDataDeleted } from './lifecycle';
 import { locationSlice } from './location/locationSlice';
 import { mapSlice } from './map/mapSlice';
@@ -21,6 +22,7 @@ const slices = combineSlices(
   decisionsSlice,
   decksSlice,
   entitlementSlice,
+  guidanceSlice,
   locationSlice,
   mapSlice,
   routingSlice,

@@ -1,0 +1,47 @@
+import type { NumberedStop, Trip } from '@walkday/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PlacePicture } from '../../components/PlacePicture';
+import { Text } from '../../components/Text';
+import { useLargeText } from '../../hooks/useTextScale';
+import { formatDuration, joinFacts } from '../../i18n/format';
+import { colors, radii, spacing } from '../../theme';
+
+export function ArrivalCard({ trip, visited }: { trip: Trip; visited: NumberedStop }) {
+  const { t } = useTranslation();
+  const { stop, place } = visited;
+  const following = trip.stops[trip.stops.indexOf(stop) + 1];
+  const isLargeText = useLargeText();
+  return (
+    <View testID="arrival" style={styles.card}>
+      {!isLargeText && <PlacePicture place={place} style={styles.picture} />}
+      <View style={styles.words}>
+        <Text variant="eyebrow" color="onAccent" maxScale={1.5}>
+          {t('guidance.arrival.title')}
+        </Text>
+        <Text role="heading" variant="heading" color="onAccent" numberOfLines={2}>
+          {place.title}
+        </Text>
+        <Text variant="detail" color="onAccent" maxScale={1.5}>
+          {joinFacts(
+            t('guidance.arrival.visit', { duration: formatDuration(stop.visitMinutes) }),
+            following?.placeId === null &&
+              t('guidance.arrival.break', { duration: formatDuration(following.visitMinutes) }),
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+    backgroundColor: colors.open,
+  },
+  picture: { width: 84, height: 84, borderRadius: radii.sm },
+  words: { flex: 1, gap: 2 },
+});

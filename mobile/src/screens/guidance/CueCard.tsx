@@ -1,0 +1,87 @@
+import type { Directions, Place } from '@walkday/core';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { announce } from '../../device/announce';
+import { formatDistance } from '../../i18n/format';
+import { colors, spacing } from '../../theme';
+import { ARROWS, compassPoint, turnWords } from './cueWords';
+
+const NOW_METERS = 10;
+
+/** The next turn or, where there is no line to follow, the bearing and distance of the stop. */
+export function CueCard({ directions, place }: { directions: Directions; place: Place }) {
+  const { t } = useTranslation();
+  const { cue, bearingToStop, metersLeft, isSignalWeak } = directions;
+  const turn = cue.kind === 'turn' ? cue : null;
+  const meters = turn?.meters ?? metersLeft;
+  const words = turn
+    ? turnWords(turn.maneuver, place)
+    : t('guidance.beeline.head', { direction: compassPoint(bearingToStop) });
+  const why = cue.kind === 'beeline' && cue.why !== 'outOfTown' && cue.why;
+  const note = why ? t(`guidance.beeline.${why}`) : isSignalWeak && t('guidance.weakSignal');
+
+  // Once for each turn, as a screen reader that read every metre would never stop.
+  const speak = useEffectEvent(() =>
+    announce(t('guidance.turn.spoken', { distance: formatDistance(meters), turn: words })),
+  );
+  useEffect(() => speak(), [turn?.maneuver.atMeters, why]);
+
+  return (
+    <View testID="cue" style={styles.card}>
+      <View style={styles.main}>
+        <Icon
+          name={turn ? ARROWS[turn.maneuver.kind] : 'compass-outline'}
+          size={54}
+          color="onAccent"
+        />
+        <View style={styles.words}>
+          <Text variant="display" color="onAccent">
+            {turn && meters < NOW_METERS ? t('guidance.turn.now') : formatDistance(meters)}
+          </Text>
+          <Text
+            testID="cue-words"
+            role="heading"
+            variant="strong"
+            color="onAccent"
+            maxScale={1.5}
+            style={styles.turn}>
+            {words}
+          </Text>
+        </View>
+      </View>
+      {(note || turn?.then) && (
+        <View style={styles.strip}>
+          {!note && turn?.then && <Icon name={ARROWS[turn.then.kind]} size={18} color="onAccent" />}
+          <Text variant="detail" color="onAccent" maxScale={1.3} style={styles.words}>
+            {note || (turn?.then && t('guidance.turn.then', { turn: turnWords(turn.then, place) }))}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.accent },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
+  words: { flex: 1 },
+  turn: { fontSize: 17, lineHeight: 22 },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.accentDeep,
+  },
+});

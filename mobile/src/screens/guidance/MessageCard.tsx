@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useLargeText } from '../../hooks/useTextScale';
+import { colors, radii, sizes, spacing } from '../../theme';
+
+interface MessageCardProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function MessageCard({ icon, title, body, children }: MessageCardProps) {
+  const isLargeText = useLargeText();
+  const explanation = body !== undefined && (
+    <Text variant="detail" color="muted" maxScale={1.5}>
+      {body}
+    </Text>
+  );
+  return (
+    <View style={styles.card}>
+      {!isLargeText && (
+        <View style={styles.badge}>
+          <Icon name={icon} color="accent" />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text role="heading" variant="name" maxScale={1.5}>
+          {title}
+        </Text>
+        {/* With large text the card scrolls, and its buttons must not be the part that is hidden. */}
+        {!isLargeText && explanation}
+        {children && <View style={styles.buttons}>{children}</View>}
+        {isLargeText && explanation}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+    backgroundColor: colors.card,
+  },
+  badge: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentSoft,
+  },
+  words: { flex: 1, justifyContent: 'center', gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+});
