@@ -4,7 +4,7 @@ import type { Instant, LatLon } from '../model/primitives';
 import type { Maneuver } from '../model/route';
 import type { Trip } from '../model/trip';
 import { MINUTE_MS } from '../time/calendar';
-import { plannedArrivalOf } from '../trip/agenda';
+import { plannedArrivalOf } from '../trip/progress';
 import { isAccurate, type Fix } from './fix';
 import { isInTown, isPastTheStreets, type Walk } from './followFix';
 import { legTo, trackedTo, type GuidedLeg } from './guide';

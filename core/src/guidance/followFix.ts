@@ -2,7 +2,7 @@ import { bearingDegrees, distanceMeters } from '../geo/sphere';
 import type { Instant, LatLon } from '../model/primitives';
 import type { Trip } from '../model/trip';
 import { isNearAny } from '../planner/defaults';
-import { legsAhead } from '../trip/agenda';
+import { legsAhead } from '../trip/progress';
 import { isAt, mayHaveReached, restAfter } from './arrival';
 import { isAccurate, type Fix } from './fix';
 import { legTo, trackedTo, type Guide, type GuidedLeg } from './guide';

@@ -5,7 +5,8 @@ import { toTimestamp, type Instant, type LatLon } from '../model/primitives';
 import type { Stop, Trip } from '../model/trip';
 import { isNearAny } from '../planner/defaults';
 import { MINUTE_MS } from '../time/calendar';
-import { legsAhead, placeInTrip, stopsBehind, type TripContext } from '../trip/agenda';
+import type { TripContext } from '../trip/agenda';
+import { legsAhead, placeInTrip, stopsBehind } from '../trip/progress';
 import { retimeFromHere } from '../trip/underWay';
 
 export interface NumberedStop {

@@ -1,7 +1,7 @@
 import type { LatLon } from '../model/primitives';
 import type { Trip } from '../model/trip';
 import type { WalkTimes } from '../planner/walkTimes';
-import { legsAhead } from '../trip/agenda';
+import { legsAhead } from '../trip/progress';
 import { routePointsOf } from '../trip/routing';
 
 /** The shortest run of points that covers every leg with no line, so a routed start isn't sent again. */
