@@ -15,12 +15,13 @@ import { SettingsModule } from './settings/settings.module';
     // Settings, HttpClient, Database and ContentCache are global: inject them by type.
     DatabaseModule,
     HttpModule,
+    // Routes are tried in this order, so the busiest come first.
+    PlacesModule,
+    CitiesModule,
     HealthModule,
     AuthModule,
     MapModule,
     RouteModule,
-    CitiesModule,
-    PlacesModule,
   ],
 })
 export class AppModule {

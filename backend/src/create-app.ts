@@ -7,9 +7,10 @@ import compression from 'compression';
 import { cleanupOpenApiDoc } from 'nestjs-zod';
 import { AppModule } from './app.module';
 import { ErrorFilter } from './common/error.filter';
+import { PrebuiltExpressAdapter } from './common/prebuilt-express-adapter';
 import { servePreview } from './common/preview-files';
 import { limitPerMinute } from './common/rate-limit';
-import { securityHeaders } from './common/security-headers';
+import { apiHeaders, pageHeaders } from './common/security-headers';
 import { ValidationPipe } from './common/validation';
 import type { Settings } from './settings/settings';
 import { VERSION } from './version';
@@ -23,6 +24,7 @@ function serveApiDocs(app: NestExpressApplication): void {
     .setVersion(VERSION)
     .addBearerAuth()
     .build();
+  app.use('/docs', pageHeaders);
   SwaggerModule.setup('docs', app, () =>
     cleanupOpenApiDoc(SwaggerModule.createDocument(app, about)),
   );
@@ -32,15 +34,20 @@ export async function createApp(
   settings: Settings,
   logLevels: LogLevel[] = ['warn', 'error', 'fatal'],
 ): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(settings), {
-    // A failed start is reported by the caller, in one line.
-    logger: false,
-    abortOnError: false,
-    bodyParser: false,
-  });
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.with(settings),
+    new PrebuiltExpressAdapter(),
+    {
+      // A failed start is reported by the caller, in one line.
+      logger: false,
+      abortOnError: false,
+      bodyParser: false,
+    },
+  );
   app.useLogger(new ConsoleLogger({ logLevels, colors: process.stdout.isTTY === true }));
   app.set('trust proxy', settings.trustedProxies);
-  app.use(securityHeaders, limitPerMinute(settings.requestsPerMinute, 'requests'), compression());
+  app.disable('x-powered-by');
+  app.use(apiHeaders, limitPerMinute(settings.requestsPerMinute, 'requests'), compression());
   app.useBodyParser('json', { limit: MAX_BODY_BYTES });
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalFilters(new ErrorFilter());

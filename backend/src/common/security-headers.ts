@@ -1,3 +1,4 @@
+import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
 /** Photos and map tiles come straight from their hosts, or from this machine in development. */
@@ -10,7 +11,8 @@ const CONTENT_HOSTS = [
   'http://localhost:*',
 ];
 
-export const securityHeaders = helmet({
+/** For the preview and the API's docs, in place of `apiHeaders`' stricter policy. */
+export const pageHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -33,3 +35,16 @@ export const securityHeaders = helmet({
   crossOriginOpenerPolicy: false,
   originAgentCluster: false,
 });
+
+const API_HEADERS = new Map([
+  ['Content-Security-Policy', "default-src 'none'"],
+  ['Strict-Transport-Security', 'max-age=31536000'],
+  ['X-Content-Type-Options', 'nosniff'],
+  ['X-Frame-Options', 'DENY'],
+]);
+
+/** For every answer. The rest of helmet's headers mean nothing on JSON, and slow each deck down. */
+export const apiHeaders: RequestHandler = (_request, response, next) => {
+  response.setHeaders(API_HEADERS);
+  next();
+};

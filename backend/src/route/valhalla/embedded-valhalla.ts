@@ -6,25 +6,29 @@ import { UnroutableError, type Valhalla, type ValhallaAction } from './valhalla'
 
 const METHODS = { route: 'route', sources_to_targets: 'matrix', locate: 'locate' } as const;
 
+/** The app gives up after 8 s, so an overloaded server has to send estimates well before that. */
+const MAX_WAIT_MS = 3000;
+
 /** Valhalla in this process, on the newest graph under DATA_DIR. */
 export class EmbeddedValhalla implements Valhalla {
   private loaded?: { graph: string; actor: Promise<Actor> };
 
   // Valhalla shares Node's four worker threads with hashing and compression. Matrices are slow, so
-  // they queue apart and never hold up a walker's re-route. A full queue is a few seconds of work.
-  private readonly matrices = { run: pLimit(2), maxWaiting: 32 };
-  private readonly routes = { run: pLimit(2), maxWaiting: 256 };
+  // they queue apart and never hold up a walker's re-route.
+  private readonly matrices = pLimit(2);
+  private readonly routes = pLimit(2);
 
   constructor(private readonly dataDir: string) {}
 
   async ask(action: ValhallaAction, query: object): Promise<unknown> {
     const actor = await this.actor();
-    const queue = action === 'sources_to_targets' ? this.matrices : this.routes;
-    if (!actor || queue.run.pendingCount >= queue.maxWaiting) {
+    if (!actor) {
       return null;
     }
+    const inTurn = action === 'sources_to_targets' ? this.matrices : this.routes;
+    const deadline = Date.now() + MAX_WAIT_MS;
     try {
-      return await queue.run(() => actor[METHODS[action]](query));
+      return await inTurn(() => (Date.now() > deadline ? null : actor[METHODS[action]](query)));
     } catch (error) {
       throw (error as { httpCode?: number }).httpCode === 400 ? new UnroutableError() : error;
     }
