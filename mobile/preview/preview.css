@@ -40,6 +40,16 @@ body {
   scrollbar-width: none;
 }
 
+/* A browser scrolls even hidden overflow to reach a control, which would strand a rising sheet. */
+[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
+/* Rows glide by transform, which a browser repaints each frame unless they have their own layers. */
+[data-testid='plan-row'] {
+  will-change: transform;
+}
+
 :focus-visible {
   outline: 2px solid #2b211b;
   outline-offset: 2px;

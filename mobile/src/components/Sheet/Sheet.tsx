@@ -13,8 +13,9 @@ import { colors, durations, easing, radii, spacing } from '../../theme';
 import { ActionBar } from '../ActionBar';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { SheetDialog, type SheetDialogHandle } from './SheetDialog';
 
-export { BottomSheetTextInput as SheetTextInput } from '@gorhom/bottom-sheet';
+export { SheetTextInput } from './SheetTextInput';
 
 const SLIDE = { duration: durations.drawer, easing };
 
@@ -47,13 +48,16 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
   const [actionsSize, onActionsLayout] = useLayoutSize();
   const footerHeight = (actions ? (actionsSize?.height ?? 0) : spacing.xl) + insets.bottom;
   const mounted = useRef(false);
+  const dialog = useRef<SheetDialogHandle>(null);
 
   useEffect(() => {
-    mounted.current = true;
-    sheet.current?.present();
-    return () => {
-      mounted.current = false;
+    const setMounted = (isMounted: boolean) => {
+      mounted.current = isMounted;
+      dialog.current?.setLeaving(!isMounted);
     };
+    setMounted(true);
+    sheet.current?.present();
+    return () => setMounted(false);
   }, []);
 
   useEffect(() => {
@@ -82,7 +86,7 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
       backdropComponent={Backdrop}
       // The library also reports the slide that follows an unmount, when another sheet may be open.
       onDismiss={() => mounted.current && onClose()}>
-      <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+      <SheetDialog ref={dialog} title={title} style={styles.sheet}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           {!bare && (
             <Text role="heading" variant="heading" style={styles.title}>
@@ -106,7 +110,7 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
             </View>
           </View>
         )}
-      </View>
+      </SheetDialog>
     </BottomSheetModal>
   );
 }

@@ -1,0 +1,31 @@
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface SheetDialogHandle {
+  setLeaving: (isLeaving: boolean) => void;
+}
+
+interface SheetDialogProps {
+  ref: Ref<SheetDialogHandle>;
+  title: string;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A sheet slides out after its owner has unmounted, when a second tap must not act a second time. */
+export function SheetDialog({ ref, title, style, children }: SheetDialogProps) {
+  const [isLeaving, setLeaving] = useState(false);
+  useImperativeHandle(ref, () => ({ setLeaving }), []);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={isLeaving}
+      style={[style, isLeaving && styles.leaving]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ leaving: { pointerEvents: 'box-only' } });
