@@ -10,7 +10,7 @@ import {
   type TripRequest,
 } from '@walkday/core';
 import romeDeck from '../../../core/data/decks/rome.json';
-import { button, openTab, restartWith } from './app';
+import { button, openCity, openTab, press, restartWith } from './app';
 import { MORNING } from './test';
 
 /** Six places that fit a January day in Rome, ending at a viewpoint. */
@@ -85,4 +85,11 @@ export async function dragStopOver(page: Page, title: string, other: string) {
   const { x } = await holdStop(page, title);
   const { y, height } = (await stopRow(page, other).boundingBox())!;
   await page.mouse.move(x, y + height / 2, { steps: 12 });
+}
+
+/** From the Cities tab to a city's ready-made walks. */
+export async function openWalks(page: Page, city: string) {
+  await openCity(page, city);
+  await press(page, 'Ready-made walks');
+  await expect(part(page, 'walk').first()).toBeVisible();
 }

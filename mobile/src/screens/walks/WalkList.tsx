@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { WALK_THEMES, type City, type Place, type Trip } from '@walkday/core';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DayPickerSheet } from '../../components/DayPickerSheet';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../i18n';
+import { attempt } from '../../store/attempt';
 import { dayChosen } from '../../store/day/daySlice';
 import { useAppDispatch } from '../../store/hooks';
+import { locate } from '../../store/location/locate';
 import { chooseWalk } from '../../store/planning/chooseWalk';
 import { coversOf } from './covers';
 import { useWalks } from './useWalks';
@@ -19,6 +21,7 @@ export function WalkList({ city, places }: { city: City; places: readonly Place[
   const navigation = useNavigation();
   const { day, walks } = useWalks(city, places);
   const [isPickingDay, setPickingDay] = useState(false);
+  useEffect(() => attempt(dispatch(locate({ ask: false }))), [dispatch]);
   const pickDay = () => setPickingDay(true);
   const open = useCallback(
     (walk: Trip) => navigation.navigate('DayPlan', { tripId: dispatch(chooseWalk(walk)) }),

@@ -34,7 +34,10 @@ export const Slot = memo(function RowSlot(props: SlotProps) {
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     onHeight(rowKey, nativeEvent.layout.height);
   return (
-    <Animated.View onLayout={onLayout} style={[styles.slot, raised && styles.raised, position]}>
+    <Animated.View
+      testID="plan-row"
+      onLayout={onLayout}
+      style={[styles.slot, raised && styles.raised, position]}>
       {children}
     </Animated.View>
   );

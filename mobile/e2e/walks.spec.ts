@@ -1,0 +1,46 @@
+import { button, expectAccessible, goOffline, press, text } from './support/app';
+import { openWalks, part, stopTitles } from './support/plan';
+import { expect, test } from './support/test';
+
+test('with no signal, a theme opens as the day that its card promised, and spends no like', async ({
+  page,
+}) => {
+  await goOffline(page);
+  await page.goto('/');
+  await openWalks(page, 'Rome');
+  await expect(part(page, 'walk')).toHaveCount(6);
+  await expectAccessible(page);
+
+  const card = button(page, /^Sacred places, /);
+  const [, stops, distance, duration, ...titles] = (await card.getAttribute('aria-label'))!.split(
+    ', ',
+  );
+  await card.click();
+  await expect(text(page, 'Sacred places in Rome')).toBeVisible();
+  await expect(stopTitles(page)).toHaveText(titles);
+  await expect(part(page, 'plan-totals')).toHaveText(
+    new RegExp(`^${stops}.*${distance}.*${duration}`),
+  );
+
+  await press(page, 'Save');
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await expect(text(page, '0/10 today')).toBeVisible();
+});
+
+test('a start after sunset says so, and another day brings the walks back', async ({ page }) => {
+  await page.goto('/');
+  await openWalks(page, 'Rome');
+  await press(page, /^Change the day/);
+  await page.getByLabel('Start time in Rome').fill('6 pm');
+  await expect(text(page, 'Sunset 16:54 · no time left by then')).toBeVisible();
+  await press(page, 'Done');
+  await expect(part(page, 'no-walk')).toHaveCount(6);
+
+  await button(page, 'Try another day').first().click();
+  await page.getByRole('radio', { name: 'Friday 8 January 2027' }).click();
+  await page.getByRole('textbox', { name: 'Start time in Rome' }).fill('10');
+  await press(page, 'Done');
+  await expect(text(page, 'Fri 8 Jan from 10:00')).toBeVisible();
+  await expect(part(page, 'walk')).toHaveCount(6);
+});
