@@ -4,15 +4,21 @@ import {
   type OnApplicationBootstrap,
   type OnModuleDestroy,
 } from '@nestjs/common';
-import { findBuiltInCity, type City } from '@walkday/core';
+import { BUILT_IN_CITIES, builtInNames, findBuiltInCity, foldName, type City } from '@walkday/core';
 import { Gazetteer } from './gazetteer/gazetteer';
 import { LocalNames } from './local-names';
+
+function builtInCityNamed(query: string): City | undefined {
+  const name = foldName(query);
+  return BUILT_IN_CITIES.find(city => builtInNames(city).map(foldName).includes(name));
+}
 
 @Injectable()
 export class CitiesService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(CitiesService.name);
   private readonly stopping = new AbortController();
   private loading: Promise<Gazetteer> | undefined;
+  private hasLoaded = false;
 
   constructor(private readonly localNames: LocalNames) {}
 
@@ -30,6 +36,11 @@ export class CitiesService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async search(query: string): Promise<City[]> {
+    // In the server's first seconds, a built-in city's whole name needn't wait for its namesakes.
+    const builtIn = this.hasLoaded ? undefined : builtInCityNamed(query);
+    if (builtIn) {
+      return [builtIn];
+    }
     return this.localNames.improve((await this.gazetteer()).search(query));
   }
 
@@ -39,6 +50,9 @@ export class CitiesService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   private gazetteer(): Promise<Gazetteer> {
-    return (this.loading ??= Gazetteer.load(this.stopping.signal));
+    this.loading ??= Gazetteer.load(this.stopping.signal).finally(() => {
+      this.hasLoaded = true;
+    });
+    return this.loading;
   }
 }

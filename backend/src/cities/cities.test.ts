@@ -1,6 +1,7 @@
 import { BUILT_IN_CITIES, citySchema } from '@walkday/core';
 import { startApp, type TestApp } from '../../test/app';
 import { CitiesService } from './cities.service';
+import { LocalNames } from './local-names';
 
 let server: TestApp;
 beforeAll(async () => {
@@ -24,6 +25,14 @@ test('"Москва" lists Moscow, Russia under its built-in id', async () => {
     country: 'Russia',
     timezone: 'Europe/Moscow',
   });
+});
+
+test('a built-in city is found before the index is ready, and its namesakes after', async () => {
+  const service = new CitiesService(server.app.get(LocalNames));
+  expect(await service.search('PARIS')).toMatchObject([{ id: 'paris' }]);
+  await search('Leeds');
+  const { body } = await search('PARIS');
+  expect(body.map(city => city.region)).toContain('Texas');
 });
 
 test('a searched city is a whole City, and is found again by its id', async () => {

@@ -39,8 +39,17 @@ function readRegionNames(): Map<string, string> {
   return new Map(regions.map(({ code, name }) => [code, name]));
 }
 
-export const localeOf = (countryCode: string): Intl.Locale =>
-  new Intl.Locale(`und-${countryCode}`).maximize();
+const locales = new Map<string, { language: string; script?: string }>();
+
+/** A country's main language and script. Remembered, since `Intl` is slow to work it out. */
+export function localeOf(countryCode: string) {
+  let locale = locales.get(countryCode);
+  if (!locale) {
+    const { language, script } = new Intl.Locale(`und-${countryCode}`).maximize();
+    locales.set(countryCode, (locale = { language, script }));
+  }
+  return locale;
+}
 
 /** Names areas, giving the same object for the same area. */
 export class Areas {

@@ -31,14 +31,14 @@ export function guessLocalName({ name, otherNames, countryCode }: GazetteerRow):
     return name;
   }
   const letters = new RegExp(`^[${ALPHABETS[language] ?? `\\p{Script=${script}}`} -]+$`, 'iu');
+  const candidates = otherNames.filter(other => letters.test(other));
   const replace = language === 'uk' ? UKRAINIAN_SOUNDS : {};
   const soundOf = (text: string) => foldName(transliterate(text, { replace }));
-  const sound = soundOf(name);
+  const sound = foldName(name);
   const inOwnCharacters = (other: string) =>
     Number((simplified(other) === other) === (script === 'Hans'));
-  const [closest] = otherNames
-    .filter(other => letters.test(other))
-    .map(other => ({ other, gap: distance(sound, soundOf(other)) }))
+  const [closest] = candidates
+    .map(other => ({ other, gap: candidates.length > 1 ? distance(sound, soundOf(other)) : 0 }))
     .sort((a, b) => a.gap - b.gap || inOwnCharacters(b.other) - inOwnCharacters(a.other));
   return closest && script === 'Hans' ? simplified(closest.other) : (closest?.other ?? name);
 }
