@@ -25,7 +25,11 @@ const KINDS = ['sacred', 'museum', 'park', 'market', 'landmark', 'neighbourhood'
 /** Twenty stops in many scripts, some of them next door to each other, under the longest words. */
 export const wordyTrip = () =>
   walkedTrip({
-    city: citySchema.parse({ ...ROME, name: 'Ho Chi Minh City', localName: 'Thành phố Hồ Chí Minh' }),
+    city: citySchema.parse({
+      ...ROME,
+      name: 'Ho Chi Minh City',
+      localName: 'Thành phố Hồ Chí Minh',
+    }),
     every: 25,
     routed: false,
     places: Array.from({ length: 20 }, (_, index) =>

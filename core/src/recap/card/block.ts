@@ -1,6 +1,5 @@
 import type { CardFace, CardInk, CardText, Rect } from './cardTypes';
-import { textEms } from './textWidth';
-import { wordsOf, wrapEvenly } from './wrapText';
+import { longestWordEms, wrapEvenly } from './wrapText';
 
 /** Text and rules that move as one, laid out from (0, 0). */
 export interface Block {
@@ -70,7 +69,7 @@ export function textLines(lines: readonly string[], width: number, style: TextSt
 
 /** The largest size, up to the style's, at which the text keeps its words whole and fits the box. */
 export function fittedText(text: string, width: number, height: number, style: TextStyle): Block {
-  const longestWord = Math.max(...wordsOf(text).map(word => textEms(word.trimEnd(), style.face)));
+  const longestWord = longestWordEms(text, style.face);
   // A word that would make the text tiny is broken instead.
   let size = Math.min(style.size, Math.max(width / (longestWord + 0.01), style.size / 2.5));
   for (; ; size *= 0.96) {

@@ -59,7 +59,7 @@ export interface PlacedPicture {
 export interface CardMap {
   frame: Rect;
   sketch: Sketch;
-  /** The ground under a route that is the card's hero. */
+  /** Squared paper under the route. */
   panel: Rect | null;
   /** Threads from pictures to their stops. */
   leaders: { x1: number; y1: number; x2: number; y2: number }[];

@@ -1,7 +1,7 @@
 import { merged, moved, stacked } from './block';
 import type { CardContent, CardLayout } from './cardTypes';
 import { footer } from './footer';
-import { dateline, headline, noteBlock } from './heading';
+import { heading, noteBlock } from './heading';
 import { itinerary } from './itinerary';
 import type { Page } from './page';
 
@@ -12,16 +12,19 @@ export function coverDesign(content: CardContent, page: Page): CardLayout | null
   const foot = footer(content, shown, page);
   const band = itinerary(content, page, isStory ? 230 : 130, isStory ? 420 : 250);
   const large = { ...page, type: { ...page.type, title: page.type.title * 1.15 } };
-  const title = stacked(0, dateline(content, page), headline(content, large));
-  const head = stacked(gap / 6, title, noteBlock(content, page));
+  const title = heading(content, large);
+  const head = stacked(gap / 2, title, noteBlock(content, page));
 
   const bandTop = bottom - foot.height - gap - band.height;
   const headTop = bandTop - gap - head.height;
   if (headTop < height * page.leastHeroShare) {
     return null;
   }
-  const pictureEnd = Math.round(headTop + title.height * 0.8);
-  const fadeTop = Math.round(headTop - title.height * 0.9);
+  // A drawing's flat colours turn to mud in a fade, so it ends in a clean edge above the date.
+  const melts = shown[0]?.kind !== 'drawing';
+  const lead = isStory ? 250 : 170;
+  const pictureEnd = Math.round(melts ? headTop + lead * 0.7 : headTop - gap * 1.4);
+  const fadeTop = Math.max(0, Math.round(headTop - lead));
   const { list, map } = band.at(left, bandTop);
   const { texts, rules } = merged(
     moved(head, left, headTop),
@@ -34,7 +37,7 @@ export function coverDesign(content: CardContent, page: Page): CardLayout | null
     height,
     ground: 'dusk',
     pictures: shown.map(picture => ({ picture, frame, shape: 'bleed', caption: null })),
-    fade: { x: 0, y: Math.max(0, fadeTop), width, height: pictureEnd + 2 - Math.max(0, fadeTop) },
+    fade: melts ? { x: 0, y: fadeTop, width, height: pictureEnd + 2 - fadeTop } : null,
     map,
     texts,
     rules,

@@ -5,7 +5,7 @@ import type { Page } from './page';
 import { textEms } from './textWidth';
 
 /** The date in small capitals, with the imprint opposite. */
-export function dateline({ date, imprint }: CardContent, { measure, type }: Page): Block {
+function dateline({ date, imprint }: CardContent, { measure, type }: Page): Block {
   const style = { face: 'label', size: type.date, leading: 1.4, tracking: type.date / 8 } as const;
   const dateWidth = measure * 0.72;
   const name = textLines([imprint], measure - dateWidth, { ...style, ink: 'soft', align: 'right' });
@@ -15,24 +15,35 @@ export function dateline({ date, imprint }: CardContent, { measure, type }: Page
   );
 }
 
-/** The title as large as it can be, with the subtitle on its baseline if there is room. */
-export function headline({ title, subtitle }: CardContent, { measure, type }: Page): Block {
+/** A title shrinks this far to have its subtitle beside it, and this far to stay on one line. */
+const LEAST_WITH_SUBTITLE = 0.8;
+const LEAST_ON_ONE_LINE = 0.48;
+
+function headline({ title, subtitle }: CardContent, { measure, type }: Page): Block {
   const large: TextStyle = { face: 'headline', size: type.title, ink: 'strong', leading: 1.16 };
   const small: TextStyle = { face: 'italic', size: type.subtitle, ink: 'soft', leading: 1.3 };
-  const head = fittedText(title, measure, type.title * 1.45, large);
+  const ems = textEms(title, 'headline') + 0.12;
+  const besideSize = (measure - textEms(subtitle, 'italic') * small.size) / ems;
 
-  const [line, ...more] = head.texts;
-  const taken = line ? (textEms(line.text, 'headline') + 0.12) * line.size : measure;
-  const fitsBeside = taken + textEms(subtitle, 'italic') * small.size <= measure;
-  if (!line || !subtitle || more.length > 0 || !fitsBeside) {
-    return stacked(0, head, fittedText(subtitle, measure, small.size * 1.7, small));
+  if (subtitle && besideSize >= type.title * LEAST_WITH_SUBTITLE) {
+    const size = Math.min(type.title, besideSize);
+    const head = textLines([title], ems * size, { ...large, size });
+    const beside = textLines([subtitle], measure - ems * size, small);
+    const drop = baselineOf(head.texts[0]!) - baselineOf(beside.texts[0]!);
+    return merged(head, moved(beside, ems * size, drop));
   }
-  const beside = textLines([subtitle], measure - taken, small);
-  return merged(
-    { ...head, texts: [{ ...line, frame: { ...line.frame, width: taken } }] },
-    moved(beside, taken, baselineOf(line) - baselineOf(beside.texts[0]!)),
-  );
+  const lineSize = Math.min(type.title, measure / ems);
+  const head =
+    lineSize >= type.title * LEAST_ON_ONE_LINE
+      ? textLines([title], measure, { ...large, size: lineSize })
+      : fittedText(title, measure, type.title * 1.35, large);
+  const under = { ...small, size: small.size * 0.85 };
+  return stacked(small.size / 10, head, fittedText(subtitle, measure, under.size * 1.7, under));
 }
+
+/** The date, then the title as large as it can be, with the subtitle on its baseline if there is room. */
+export const heading = (content: CardContent, page: Page): Block =>
+  stacked(page.gap / 4, dateline(content, page), headline(content, page));
 
 export function noteBlock({ note }: CardContent, { measure, type }: Page): Block {
   const style: TextStyle = { face: 'italic', size: type.note, ink: 'strong', leading: 1.32 };

@@ -5,7 +5,7 @@ import type { Page } from './page';
 import { stopList } from './stopList';
 
 export function plainMap({ route }: CardContent, frame: Rect, { type }: Page): CardMap {
-  const pinRadius = type.pin * (route.stops.length > 10 ? 0.82 : 1);
+  const pinRadius = type.pin * Math.min(1, Math.max(0.72, 1.25 - route.stops.length / 30));
   const sketch = layoutSketch(route, { ...frame, pinRadius });
   return { frame, sketch, panel: null, leaders: [], scaleBar: null, northArrow: null };
 }
@@ -23,9 +23,13 @@ export function itinerary(
   most: number,
 ): Itinerary {
   const { measure, gap, type } = page;
-  const wanted = Math.min(0.48, Math.max(0.3, (sketchAspectOf(content.route) * least) / measure));
+  const isOneStop = content.stopNames.length === 1;
+  const wanted = isOneStop
+    ? (2 * type.pin) / measure
+    : Math.min(0.48, Math.max(0.3, (sketchAspectOf(content.route) * least) / measure));
+  const gutter = isOneStop ? gap / 2 : gap * 1.3;
   const split = (share: number, height: number) => {
-    const box = { width: measure * (1 - share) - gap, height };
+    const box = { width: measure * (1 - share) - gutter, height };
     return { mapWidth: measure * share, list: stopList(content.stopNames, box, type.stop) };
   };
   // The list gets more height, then more width, before its type gets small.
@@ -40,11 +44,14 @@ export function itinerary(
     }
   }
   const { mapWidth, list } = band;
-  const height = Math.max(content.stopNames.length > 2 ? least : least / 2, list.height);
+  const mapHeight = isOneStop
+    ? 2 * type.pin
+    : Math.max(120, least * Math.min(1, content.stopNames.length / 4));
+  const height = Math.max(mapHeight, list.height);
   return {
     height,
     at: (x, y) => ({
-      list: moved(list, x + mapWidth + gap, y + (height - list.height) / 2),
+      list: moved(list, x + mapWidth + gutter, y + (height - list.height) / 2),
       map: plainMap(content, { x, y, width: mapWidth, height }, page),
     }),
   };

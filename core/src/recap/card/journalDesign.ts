@@ -1,9 +1,9 @@
-import { merged, moved, stacked } from './block';
+import { inset, merged, moved } from './block';
 import { tileCaption } from './captions';
 import { aspectOf, choosePictures, type CardPicture } from './cardPictures';
 import type { CardContent, CardLayout, PlacedPicture, Rect } from './cardTypes';
 import { footer } from './footer';
-import { dateline, headline, noteBlock } from './heading';
+import { heading, noteBlock } from './heading';
 import { itinerary, plainMap } from './itinerary';
 import { mosaic } from './mosaic';
 import type { Page } from './page';
@@ -28,28 +28,41 @@ function tiled(content: CardContent, shown: CardPicture[], area: Rect, page: Pag
   });
 }
 
-/** Pictures and itinerary side by side. */
+/** Pictures and itinerary side by side, over the traveller's line. */
 function spread(content: CardContent, body: Rect, page: Page) {
+  const note = noteBlock(content, page);
+  const height = body.height - (note.height && note.height + page.gap * 0.7);
   const width = Math.round(body.width * 0.33);
   const x = body.x + body.width - width;
-  const box = { width, height: body.height * 0.58 };
-  const list = stopList(content.stopNames, box, page.type.stop);
-  const mapHeight = body.height - list.height - page.gap;
+  const list = stopList(
+    content.stopNames,
+    { width: width - 16, height: height * 0.58 },
+    page.type.stop,
+  );
+  const panel = { x, y: Math.ceil(body.y), width, height: height - list.height - page.gap };
   return {
-    pictureArea: { ...body, width: body.width - width - 32 },
-    list: moved(list, x, body.y + body.height - list.height),
-    map: plainMap(content, { x, y: body.y, width, height: mapHeight }, page),
+    pictureArea: { ...body, width: body.width - width - 8, height },
+    words: merged(
+      moved(list, x + 16, body.y + height - list.height),
+      moved(note, body.x, body.y + body.height - note.height),
+    ),
+    map: { ...plainMap(content, inset(panel, 18), page), panel },
     isLegible: list.size >= page.type.credits,
   };
 }
 
-/** Pictures above the itinerary. */
+/** Pictures, then the traveller's line, then the itinerary. */
 function column(content: CardContent, body: Rect, page: Page) {
   const [least, most] = page.isStory ? [300, 460] : [170, 260];
   const band = itinerary(content, page, least, most);
+  const note = noteBlock(content, page);
+  const bandTop = body.y + body.height - band.height;
+  const noteTop = bandTop - (note.height && note.height + page.gap * 0.7);
+  const { list, map } = band.at(body.x, bandTop);
   return {
-    pictureArea: { ...body, height: body.height - band.height - page.gap },
-    ...band.at(body.x, body.y + body.height - band.height),
+    pictureArea: { ...body, height: noteTop - page.gap * (note.height ? 0.7 : 1) - body.y },
+    words: merged(list, moved(note, body.x, noteTop)),
+    map,
   };
 }
 
@@ -58,12 +71,7 @@ export function journalDesign(content: CardContent, page: Page): CardLayout | nu
   const { left, top, bottom, measure, gap } = page;
   const hasOwn = content.pictures[0]?.kind === 'own';
   const shown = choosePictures(content.pictures, page.isStory && !hasOwn ? 5 : 3, MOST_TILES);
-  const head = stacked(
-    gap / 6,
-    dateline(content, page),
-    headline(content, page),
-    noteBlock(content, page),
-  );
+  const head = heading(content, page);
   const foot = footer(content, shown, page);
   const y = top + head.height + gap * 0.7;
   const body = { x: left, y, width: measure, height: bottom - foot.height - gap - y };
@@ -71,15 +79,16 @@ export function journalDesign(content: CardContent, page: Page): CardLayout | nu
     return null;
   }
 
-  const mayLieBeside = !page.isStory && content.stopNames.length <= MOST_STOPS_BESIDE;
+  const stops = content.stopNames.length;
+  const mayLieBeside = !page.isStory && stops > 1 && stops <= MOST_STOPS_BESIDE;
   const beside = mayLieBeside ? spread(content, body, page) : null;
-  const { pictureArea, list, map } = beside?.isLegible ? beside : column(content, body, page);
+  const { pictureArea, words, map } = beside?.isLegible ? beside : column(content, body, page);
   if (pictureArea.height < page.height * page.leastHeroShare) {
     return null;
   }
   const { texts, rules } = merged(
     moved(head, left, top),
-    list,
+    words,
     moved(foot, left, bottom - foot.height),
   );
   const pictures = tiled(content, shown, pictureArea, page);

@@ -12,13 +12,19 @@ interface Spot extends PlanePoint {
   clearance: number;
 }
 
-const GRID_STEP = 24;
-const BREATHING_ROOM = 16;
+const GRID_STEP = 18;
+const BREATHING_ROOM = 24;
 const SIZES = [1, 0.86, 0.72, 0.6];
 /** A smaller picture is chosen if it lies this much nearer its stop, for each pixel of radius lost. */
 const WORTH_OF_SIZE = 2.5;
+/** A picture that can't be set within this of its stop is left out, unless it is the cover. */
+const LONGEST_THREAD = 170;
+const CROSSING_COST = 130;
+/** Of two spots as good, the one nearer the middle of the map wins. */
+const PULL_TO_MIDDLE = 0.04;
 
-const apart = (one: PlanePoint, other: PlanePoint) => Math.hypot(one.x - other.x, one.y - other.y);
+const apart = (one: PlanePoint, other: PlanePoint) =>
+  Math.sqrt((one.x - other.x) ** 2 + (one.y - other.y) ** 2);
 
 /** The route as a string of discs, close enough together that no picture fits between two. */
 function discsAlong({ lines, pins, pinRadius }: Sketch, origin: PlanePoint): Disc[] {
@@ -37,10 +43,29 @@ function discsAlong({ lines, pins, pinRadius }: Sketch, origin: PlanePoint): Dis
   return discs.map(disc => ({ ...disc, x: disc.x + origin.x, y: disc.y + origin.y }));
 }
 
+/** Whether a thread from `stop` to `end` would run over the route or a picture on its way. */
+function crosses(stop: Disc, end: PlanePoint, discs: readonly Disc[]): boolean {
+  const length = apart(stop, end);
+  const [east, south] = [(end.x - stop.x) / length, (end.y - stop.y) / length];
+  return discs.some(({ x, y, radius }) => {
+    const along = (x - stop.x) * east + (y - stop.y) * south;
+    const aside = Math.abs((x - stop.x) * south - (y - stop.y) * east);
+    return along > stop.radius && along < length && aside < radius * 1.1;
+  });
+}
+
 function spotsIn(panel: Rect, keepClear: readonly Rect[]): Spot[] {
   const spots: Spot[] = [];
-  for (let y = panel.y; y < panel.y + panel.height; y += GRID_STEP) {
-    for (let x = panel.x; x < panel.x + panel.width; x += GRID_STEP) {
+  for (
+    let y = panel.y + ((panel.height / 2) % GRID_STEP);
+    y < panel.y + panel.height;
+    y += GRID_STEP
+  ) {
+    for (
+      let x = panel.x + ((panel.width / 2) % GRID_STEP);
+      x < panel.x + panel.width;
+      x += GRID_STEP
+    ) {
       const edges = [
         x - panel.x,
         y - panel.y,
@@ -69,7 +94,10 @@ export function medallions(
 ): { pictures: PlacedPicture[]; leaders: CardMap['leaders'] } {
   const leastClearance = largestRadius * 0.8 * SIZES.at(-1)! + BREATHING_ROOM;
   let spots = spotsIn(panel, keepClear);
+  const middle = { x: panel.x + panel.width / 2, y: panel.y + panel.height / 2 };
+  const taken: Disc[] = [];
   const occupy = (disc: Disc) => {
+    taken.push(disc);
     spots = spots.filter(spot => {
       spot.clearance = Math.min(spot.clearance, apart(spot, disc) - disc.radius);
       return spot.clearance >= leastClearance;
@@ -81,17 +109,18 @@ export function medallions(
   const leaders: CardMap['leaders'] = [];
   for (const picture of pictures) {
     const pin = sketch.pins.find(({ number }) => number === picture.stopNumber);
-    const stop = pin && { x: pin.x + frame.x, y: pin.y + frame.y };
+    const stop = pin && { x: pin.x + frame.x, y: pin.y + frame.y, radius: sketch.pinRadius };
     const wanted = largestRadius * (placed.length === 0 ? 1 : 0.8);
-    let best: (Disc & { cost: number }) | null = null;
+    let best = null as (Disc & { cost: number }) | null;
     for (const spot of spots) {
       const size = SIZES.find(share => wanted * share + BREATHING_ROOM <= spot.clearance);
       const radius = Math.floor(wanted * (size ?? 0));
       // A picture of no stop takes the widest opening.
       const away = stop ? apart(spot, stop) - radius : -spot.clearance;
-      const cost = away + (wanted - radius) * WORTH_OF_SIZE;
-      if (size && cost < (best?.cost ?? Infinity)) {
-        best = { x: spot.x, y: spot.y, radius, cost };
+      const plain = away + (wanted - radius) * WORTH_OF_SIZE + apart(spot, middle) * PULL_TO_MIDDLE;
+      if (size && plain < (best?.cost ?? Infinity) && (away < LONGEST_THREAD || !placed.length)) {
+        const cost = plain + (stop && crosses(stop, spot, taken) ? CROSSING_COST : 0);
+        best = cost < (best?.cost ?? Infinity) ? { x: spot.x, y: spot.y, radius, cost } : best;
       }
     }
     if (best) {

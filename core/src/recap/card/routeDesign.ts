@@ -1,9 +1,9 @@
 import { layoutSketch } from '../../sketch';
 import { inset, merged, moved, stacked, textLines } from './block';
-import { choosePictures } from './cardPictures';
+import type { CardPicture } from './cardPictures';
 import type { CardContent, CardLayout, Rect } from './cardTypes';
 import { footer } from './footer';
-import { dateline, headline, noteBlock } from './heading';
+import { heading, noteBlock } from './heading';
 import { medallions } from './medallions';
 import type { Page } from './page';
 import { stopList } from './stopList';
@@ -42,22 +42,28 @@ function legendOf(content: CardContent, panel: Rect, unitsPerMeter: number, { ty
   return { scaleBar, northArrow, labels, keepClear };
 }
 
+/** One picture a stop. The traveller's spare photos make up the number before any place's do. */
+function picturesFor({ pictures }: CardContent, most: number): CardPicture[] {
+  const leads = (picture: CardPicture) =>
+    picture.stopNumber === null ||
+    pictures.find(other => other.stopNumber === picture.stopNumber) === picture;
+  const own = pictures.filter(picture => picture.kind === 'own');
+  const others = pictures.filter(picture => picture.kind !== 'own' && leads(picture));
+  return [...own.filter(leads), ...own.filter(picture => !leads(picture)), ...others].slice(
+    0,
+    most,
+  );
+}
+
 /** The route as an illustrated map, with pictures set beside their stops. */
 export function routeDesign(content: CardContent, page: Page): CardLayout | null {
   const { width, height, left, top, bottom, measure, gap, type, isStory } = page;
-  const offered = choosePictures(content.pictures, isStory ? 4 : 3, isStory ? 8 : 5);
-  const head = stacked(
-    gap / 6,
-    dateline(content, page),
-    headline(content, page),
-    noteBlock(content, page),
-  );
-  const list = stopList(
-    content.stopNames,
-    { width: measure, height: height * 0.2 },
-    type.stop,
-    Math.min(content.stopNames.length, isStory ? 2 : 3),
-  );
+  const offered = picturesFor(content, isStory ? 6 : 4);
+  const head = heading(content, page);
+  const stops = content.stopNames.length;
+  const box = { width: measure, height: height * 0.2 };
+  const names = stopList(content.stopNames, box, type.stop, Math.min(stops, isStory ? 2 : 3));
+  const list = stacked(gap * 0.7, noteBlock(content, page), names);
   const listTop = bottom - footer(content, offered, page).height - gap - list.height;
   const y = Math.round(top + head.height + gap * 0.7);
   const panel = { x: left, y, width: measure, height: Math.floor(listTop - gap - y) };
@@ -66,12 +72,17 @@ export function routeDesign(content: CardContent, page: Page): CardLayout | null
   }
 
   const margin = type.label * 1.6;
-  const frame = { ...inset(panel, margin), height: panel.height - margin - type.label * 3.4 };
-  const pinRadius = type.pin * (content.stopNames.length > 10 ? 1.05 : 1.3);
-  const padding = Math.min(frame.height, frame.width) * 0.04;
+  const ground = { ...inset(panel, margin), height: panel.height - margin - type.label * 3.4 };
+  const pinRadius = type.pin * (stops > 10 ? 1.05 : 1.3);
+  // A single stop stands under its picture, which then fills the map.
+  const radius =
+    stops === 1 ? Math.min(ground.height * 0.42, 380) : Math.min(panel.height * 0.23, 150);
+  const drop = stops === 1 ? Math.min(2 * radius, ground.height - 2 * pinRadius) : 0;
+  const frame = { ...ground, y: ground.y + drop, height: ground.height - drop };
+  const padding = Math.min(frame.height, frame.width) * 0.03;
   const sketch = layoutSketch(content.route, { ...frame, pinRadius, padding });
   const { labels, keepClear, ...legend } = legendOf(content, panel, sketch.unitsPerMeter, page);
-  const radius = Math.min(panel.height * 0.27, 172);
+
   const { pictures, leaders } = medallions(offered, { frame, sketch }, panel, keepClear, radius);
 
   const shown = pictures.map(({ picture }) => picture);

@@ -1,5 +1,5 @@
 import { merged, moved, stacked, textLines, type Block } from './block';
-import { wrapText } from './wrapText';
+import { longestWordEms, wrapText } from './wrapText';
 
 const LEADING = 1.24;
 /** In ems. */
@@ -8,6 +8,7 @@ const COLUMN_GAP = 0.9;
 const LEAST_NAME_WIDTH = 7;
 /** Each name that has to wrap costs a setting this share of its type size. */
 const WRAP_COST = 0.035;
+const BROKEN_WORD_COST = 0.2;
 
 interface Setting {
   size: number;
@@ -16,7 +17,8 @@ interface Setting {
   score: number;
 }
 
-const indentFor = (count: number) => (count < 10 ? 1.15 : 1.7);
+/** A single stop needs no number. */
+const indentFor = (count: number) => (count === 1 ? 0 : count < 10 ? 1.15 : 1.7);
 
 function set(names: readonly string[], width: number, size: number, count: number): Setting | null {
   const ems = (width / size - COLUMN_GAP * (count - 1)) / count - indentFor(names.length);
@@ -28,11 +30,12 @@ function set(names: readonly string[], width: number, size: number, count: numbe
   const columns = Array.from({ length: count }, (_, at) => rows.slice(at * each, (at + 1) * each));
   const heights = columns.map(column => column.flat().length * LEADING + column.length * ROW_GAP);
   const wraps = rows.flat().length - rows.length;
+  const broken = names.filter(name => longestWordEms(name, 'headline') > ems).length;
   return {
     size,
     columns,
     height: (Math.max(...heights) - ROW_GAP) * size,
-    score: size / (1 + wraps * WRAP_COST),
+    score: size / (1 + wraps * WRAP_COST + broken * BROKEN_WORD_COST),
   };
 }
 
@@ -59,7 +62,7 @@ export function stopList(
   let number = 0;
   const row = (lines: string[]) =>
     merged(
-      textLines([String(++number)], indent, {
+      textLines(indent > 0 ? [String(++number)] : [], indent, {
         face: 'headline',
         size,
         ink: 'accent',

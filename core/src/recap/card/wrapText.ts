@@ -8,7 +8,10 @@ const WORD =
 /** Line breaks and runs of spaces become one space. A no-break space stays. */
 export const tidy = (text: string): string => text.replace(/[^\S\u00A0]+/g, ' ').trim();
 
-export const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
+const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
+
+export const longestWordEms = (text: string, face: CardFace): number =>
+  Math.max(0, ...wordsOf(text).map(word => textEms(word.trimEnd(), face)));
 
 /** Breaks text into lines of at most `ems`. Only a word longer than a line is split. */
 export function wrapText(text: string, face: CardFace, ems: number): string[] {
@@ -31,7 +34,7 @@ export function wrapText(text: string, face: CardFace, ems: number): string[] {
 /** As few lines as `wrapText` gives, of even length, so that no word is left alone on the last. */
 export function wrapEvenly(text: string, face: CardFace, ems: number): string[] {
   let lines = wrapText(text, face, ems);
-  const longestWord = Math.max(...wordsOf(text).map(word => textEms(word.trimEnd(), face)));
+  const longestWord = longestWordEms(text, face);
   for (let tighter = ems * 0.95; lines.length > 1 && tighter >= longestWord; tighter *= 0.95) {
     const tried = wrapText(text, face, tighter);
     if (tried.length > lines.length) {

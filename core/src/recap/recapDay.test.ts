@@ -1,0 +1,76 @@
+import { makePlace, ROME } from '../../test/fixtures';
+import { HOTEL, ROME_SIGHTS, walkedTrip } from '../../test/walkedTrip';
+import { decodePolyline, encodePolyline, estimateLeg } from '../geo';
+import { recapDayOf, tickStop } from '.';
+
+const withStop = (trip, index, fields) => ({
+  ...trip,
+  stops: trip.stops.map((stop, at) => (at === index ? { ...stop, ...fields } : stop)),
+});
+const titlesOf = stops => stops.map(stop => stop.place.title);
+
+test('it claims only the stops marked arrived, with their distance and time', () => {
+  const trip = walkedTrip({ reached: 2 });
+  const day = recapDayOf(trip);
+  expect(day.stops.map(stop => stop.number)).toEqual([1, 2, null, null, null, null]);
+  expect(day.visited.map(stop => stop.clock)).toEqual(['09:40', '10:55']);
+  expect(day.meters).toEqual({ value: trip.stops[1].legMeters, estimated: false });
+  expect(day.minutesOut).toEqual({ value: 105, estimated: false });
+  expect(day.dayEnd.clock).toBe('16:54');
+});
+
+test('"I was here" adds a stop at its planned time, which makes the time out an estimate', () => {
+  const ticked = tickStop(walkedTrip({ reached: 2 }), 'rome-3', true);
+  const day = recapDayOf(ticked);
+  expect(day.visited[2]).toMatchObject({ number: 3, clock: '12:00', timeIsPlanned: true });
+  expect(day.minutesOut).toEqual({ value: 200, estimated: true });
+  expect(recapDayOf(tickStop(ticked, 'rome-3', false)).visited).toHaveLength(2);
+});
+
+test('the way round a missed stop is an estimate, drawn dashed', () => {
+  const day = recapDayOf(withStop(walkedTrip({ reached: 3 }), 1, { arrivedAt: null }));
+  const { meters, polyline } = estimateLeg(ROME_SIGHTS[0], ROME_SIGHTS[2]);
+  expect(day.route.legs).toEqual([{ polyline, estimated: true }]);
+  expect(day.meters).toEqual({ value: meters, estimated: true });
+});
+
+test('the route never shows the lodging, even when the walk was resumed from it', () => {
+  const legPolyline = encodePolyline([HOTEL, ROME_SIGHTS[3]]);
+  const { route } = recapDayOf(withStop(walkedTrip(), 3, { legPolyline }));
+  expect(route.start).toBeUndefined();
+  expect(route.legs).toHaveLength(5);
+  expect(route.legs.flatMap(leg => decodePolyline(leg.polyline))).not.toContainEqual(HOTEL);
+});
+
+test('stops reached out of turn are told in the order that they were reached', () => {
+  const trip = withStop(walkedTrip({ reached: 3 }), 2, { arrivedAt: '2027-01-06T09:00:00.000Z' });
+  expect(titlesOf(recapDayOf(trip).visited)).toEqual([
+    'Pantheon',
+    'Capitoline Museums',
+    'Piazza Navona',
+  ]);
+});
+
+test('a break is no stop, and leaves the leg after it routed', () => {
+  const trip = walkedTrip({ reached: 2 });
+  const lunch = { ...trip.stops[0], placeId: null, legPolyline: '', arrivedAt: null };
+  const day = recapDayOf({ ...trip, stops: [trip.stops[0], lunch, trip.stops[1]] });
+  expect(day.stops).toHaveLength(2);
+  expect(day.route.legs).toMatchObject([{ estimated: false }]);
+});
+
+test('a day that was ended next morning counts only to the end of its last visit', () => {
+  const day = recapDayOf(walkedTrip({ reached: 2, endedAt: '2027-01-07T07:00:00.000Z' }));
+  expect(day.minutesOut).toEqual({ value: 135, estimated: true });
+});
+
+test('with no stop visited it claims nothing', () => {
+  const day = recapDayOf(walkedTrip({ reached: 0 }));
+  expect(day).toMatchObject({ visited: [], meters: { value: 0 }, minutesOut: { value: 0 } });
+});
+
+test('a polar night has no sunset to print', () => {
+  const city = { ...ROME, lat: 69.65, lon: 18.96, timezone: 'Europe/Oslo' };
+  const trip = walkedTrip({ city, places: [makePlace('cathedral', { lat: 69.65, lon: 18.99 })] });
+  expect(recapDayOf(trip).dayEnd.kind).toBe('polarNight');
+});

@@ -1,0 +1,121 @@
+import { walkedTrip } from '../../test/walkedTrip';
+import { tripSchema } from '../model';
+import {
+  addPhoto,
+  cardPicturesOf,
+  cropOf,
+  otherDayOf,
+  photoInstantOf,
+  placePhoto,
+  recapDayOf,
+  removePhoto,
+  reorderPhoto,
+  scaledToKeep,
+  shiftCrop,
+  tickStop,
+} from '.';
+
+const add = (trip, id, takenAt = null) =>
+  addPhoto(trip, { id, uri: `walked/${id}.jpg`, width: 1920, height: 1440, takenAt });
+const idsOf = trip => trip.recap.photos.map(photo => photo.id).join('');
+
+describe("a photo's time", () => {
+  test.each([
+    ['2027:01:06 10:05:30', '2027-01-06T09:05:30Z'],
+    [' 2027-01-06T10:05:30.000 ', '2027-01-06T09:05:30Z'],
+    ['2027:07:06 10:05', '2027-07-06T08:05:00Z'],
+    ['2027:01:06 04:05:30-05:00', '2027-01-06T09:05:30Z'],
+    ['2027-01-06T14:35:30.000+0530', '2027-01-06T09:05:30Z'],
+    ['2027-01-06T09:05:30Z', '2027-01-06T09:05:30Z'],
+  ])('%s in Rome is %s', (text, instant) => {
+    expect(photoInstantOf(text, 'Europe/Rome')).toBe(Date.parse(instant));
+  });
+
+  test.each([null, '', '0000:00:00 00:00:00', '    :  :     :  :  ', '2027:02:30 10:00:00'])(
+    '%j is no time',
+    text => expect(photoInstantOf(text, 'Europe/Rome')).toBeNull(),
+  );
+
+  // Arrivals are at 09:40, 10:55, 12:10, 13:25, 14:40 and 15:55, after walks of 15 minutes.
+  test.each([
+    ['07:30', null],
+    ['09:30', 'rome-1'],
+    ['10:44', 'rome-1'],
+    ['10:52', 'rome-2'],
+    ['13:25', 'rome-4'],
+    ['17:20', 'rome-6'],
+    ['21:00', null],
+  ])('at %s it belongs to %s', (clock, placeId) => {
+    expect(add(walkedTrip(), 'a', `2027:01:06 ${clock}:00`).recap.photos[0].placeId).toBe(placeId);
+  });
+
+  test('with none it goes to the day as a whole, and from another day it is kept and pointed out', () => {
+    const trip = add(
+      add(add(walkedTrip(), 'a'), 'b', '2027:01:05 10:00:00'),
+      'c',
+      '2027:01:06 23:59:00',
+    );
+    expect(trip.recap.photos.map(photo => photo.placeId)).toEqual([null, null, null]);
+    expect(trip.recap.photos.map(photo => otherDayOf(trip, recapDayOf(trip), photo))).toEqual([
+      null,
+      '2027-01-05',
+      null,
+    ]);
+  });
+
+  test('ticking a stop draws its photos to it by its planned time, but not one placed by hand', () => {
+    const two = add(
+      add(walkedTrip({ reached: 2 }), 'a', '2027:01:06 13:30:00'),
+      'b',
+      '2027:01:06 13:31:00',
+    );
+    expect(two.recap.photos[0].placeId).toBeNull();
+    const ticked = tickStop(placePhoto(two, 'b', 'rome-1'), 'rome-4', true);
+    expect(ticked.recap.photos.map(photo => photo.placeId)).toEqual(['rome-4', 'rome-1']);
+  });
+});
+
+test('a trip takes each photo once, and thirty in all', () => {
+  const ids = Array.from({ length: 32 }, (_, index) => `p${Math.max(0, index - 1)}`);
+  const trip = ids.reduce((all, id) => add(all, id), walkedTrip());
+  expect(trip.recap.photos.map(photo => photo.id)).toEqual(ids.slice(1, 31));
+  expect(tripSchema.parse(trip)).toEqual(trip);
+});
+
+test('photos are reordered and removed', () => {
+  const trip = [...'abcd'].reduce((all, id) => add(all, id), walkedTrip());
+  expect(idsOf(reorderPhoto(trip, 'c', 0))).toBe('cabd');
+  expect(idsOf(reorderPhoto(trip, 'a', 1))).toBe('bacd');
+  expect(idsOf(removePhoto(trip, 'b'))).toBe('acd');
+});
+
+test("the traveller's photos come first, then credited photos of places, then drawings", () => {
+  const trip = add(walkedTrip({ reached: 4 }), 'a', '2027:01:06 10:00:00');
+  const photoCredit = { author: 'A', licence: 'CC0', licenceUrl: null, sourceUrl: null };
+  trip.places = trip.places.map(place =>
+    place.id === 'rome-2' ? place : { ...place, photoCredit },
+  );
+  const pictures = cardPicturesOf(recapDayOf(trip), trip.recap.photos, place =>
+    place.id === 'rome-3' ? null : { width: 4, height: 3 },
+  );
+  expect(pictures.map(({ kind, stopNumber }) => `${kind} ${stopNumber}`)).toEqual([
+    'own 1',
+    'place 4',
+    'place 1',
+    'drawing 2',
+    'drawing 3',
+  ]);
+});
+
+test('a crop fills its frame unstretched, and a drag stops at the edge of the photo', () => {
+  const photo = { width: 400, height: 200, crop: { x: 0.5, y: 0.4 } };
+  const frame = { width: 100, height: 100 };
+  expect(cropOf(photo, frame)).toEqual({ x: -50, y: 0, width: 200, height: 100 });
+  expect(shiftCrop(photo, frame, { x: 25, y: 30 })).toEqual({ x: 0.25, y: 0.4 });
+  expect(shiftCrop(photo, frame, { x: -500, y: 0 }).x).toBe(1);
+});
+
+test('a photo is scaled down and never up', () => {
+  expect(scaledToKeep({ width: 3024, height: 4032 })).toEqual({ width: 1440, height: 1920 });
+  expect(scaledToKeep({ width: 640, height: 480 })).toEqual({ width: 640, height: 480 });
+});
