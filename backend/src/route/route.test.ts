@@ -30,7 +30,7 @@ describe('with no graph', () => {
 
   describe.each(['/route/walk', '/route/matrix'])('%s', path => {
     test.each([
-      [undefined, /^body: /],
+      [undefined, /^body: Send a JSON object, with Content-Type/],
       [{}, /^coordinates: Expected a list/],
       [{ coordinates: [A] }, /at least 2 points/],
       [{ coordinates: Array(MAX_ROUTE_POINTS + 1).fill(A) }, /at most 50 points/],
