@@ -17,6 +17,8 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* Or the browser takes a swipe right as Back. */
+  overscroll-behavior: none;
 }
 
 body {
@@ -64,4 +66,14 @@ body {
       0 0 0 8px #2b211b,
       0 30px 60px rgb(43 33 27 / 35%);
   }
+}
+
+/* A phone gives every moving view its own layer. A browser must be told, or it repaints each frame. */
+[data-testid='deck-card'] {
+  will-change: transform;
+  contain: layout size style;
+}
+[data-testid^='stamp-'],
+[data-testid='meter-ghost'] {
+  will-change: opacity;
 }

@@ -5,8 +5,11 @@ import { standingDecisions, standingOf, type DecisionLog } from './decisionLog';
 const isCompletedShortlistTrip = (trip: Trip | undefined): trip is Trip =>
   trip?.state === 'completed' && trip.source === 'shortlist';
 
-const visitedIn = (trip: Trip): Set<string | null> =>
-  new Set(trip.stops.filter(stop => stop.arrivedAt !== null).map(stop => stop.placeId));
+const visitedIn = ({ stops, recap }: Trip): Set<string | null> =>
+  new Set([
+    ...stops.filter(stop => stop.arrivedAt !== null).map(stop => stop.placeId),
+    ...recap.ticked,
+  ]);
 
 /** Undo stops here from now on, so the entries that only it could revive are dropped. */
 const settle = (log: DecisionLog): DecisionLog =>

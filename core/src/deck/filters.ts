@@ -12,9 +12,6 @@ export interface DeckFilters {
 
 export const NO_FILTERS: DeckFilters = { kinds: [], freeEntry: false, openOn: null };
 
-export const isFiltering = ({ kinds, freeEntry, openOn }: DeckFilters): boolean =>
-  kinds.length > 0 || freeEntry || openOn !== null;
-
 export function isClosedOn(place: Place, date: LocalDate): boolean {
   const { kind } = hoursOn(place, date);
   return kind === 'closed' || kind === 'closedUntilFurtherNotice';

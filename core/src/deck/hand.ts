@@ -31,6 +31,16 @@ function decisionTakenBack(before: Standing, after: Standing): SwipeDecision | u
     : undefined;
 }
 
+/** Several may have gone since the last deal. With none, the one that left before may still be flying. */
+function lastToLeave({ cards, move }: Hand, standing: Standing): Hand['move'] {
+  const stillHere = cards.findIndex(({ id }) => !standing.has(id));
+  const place = cards[(stillHere < 0 ? cards.length : stillHere) - 1];
+  if (place) {
+    return { kind: 'left', place, verdict: verdictOf(standing.get(place.id)!) };
+  }
+  return move?.kind === 'left' && standing.has(move.place.id) ? move : null;
+}
+
 const latestCopy = (place: Place, places: readonly Place[]): Place =>
   places.find(({ id }) => id === place.id) ?? place;
 
@@ -54,15 +64,13 @@ export function dealHand(table: DeckTable, previous?: Hand): Hand {
   const cards = cardsKept(previous, table).filter(({ id }) => !standing.has(id));
 
   let move: Hand['move'] = null;
-  const oldTop = previous?.cards[0];
-  const onOldTop = oldTop && standing.get(oldTop.id);
   const takenBack = previous && decisionTakenBack(previous.standing, standing);
   if (takenBack) {
     const place = latestCopy(takenBack.place, places);
     cards.unshift(place);
     move = { kind: 'returned', place, verdict: verdictOf(takenBack) };
-  } else if (onOldTop) {
-    move = { kind: 'left', place: oldTop, verdict: verdictOf(onOldTop) };
+  } else if (previous) {
+    move = lastToLeave(previous, standing);
   }
 
   const held = new Set(cards.map(card => card.id));

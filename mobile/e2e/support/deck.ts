@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { button, openCity, press } from './app';
+import type { Place } from '@walkday/core';
+import { button, openCity, press, restartWith } from './app';
+import { servePlaces, storedDeck } from './deckData';
 
 export const pile = (page: Page) => page.getByTestId('card-pile').filter({ visible: true });
 
@@ -124,3 +126,42 @@ export async function planDay(page: Page, city: string, likes: number | string[]
   await (typeof likes === 'number' ? likeCards(page, likes) : likePlaces(page, likes));
   await startTrip(page);
 }
+
+/** Restarts the app with `places` as Rome's deck, plus any other records, and opens it. */
+export async function openRomeWith(page: Page, places: Place[], records = {}) {
+  await servePlaces(page, async () => ({ places }));
+  await restartWith(page, { ...storedDeck(places), ...records });
+  await openCity(page, 'Rome');
+  await expect(meter(page)).toBeVisible();
+}
+
+export const card = (page: Page, title: string) =>
+  pile(page)
+    .getByTestId('deck-card')
+    .filter({ has: page.getByText(title, { exact: true }) });
+
+/** How far a card is from its resting place, in whole points to the right. */
+export const offsetOf = (page: Page, title: string) =>
+  card(page, title)
+    .evaluate(element => Math.round(new DOMMatrix(getComputedStyle(element).transform).e))
+    .then(offset => offset || 0);
+
+export const expectAtRest = (page: Page, title: string) =>
+  expect.poll(() => offsetOf(page, title)).toBe(0);
+
+/** The decisions that have reached the device's storage, oldest first. */
+export const decisionsOnDevice = (page: Page, cityId = 'rome') =>
+  page.evaluate(async prefix => {
+    const done = <T>(request: IDBRequest<T>) =>
+      new Promise<T>(resolve => request.addEventListener('success', () => resolve(request.result)));
+    const database = await done(indexedDB.open('walkday'));
+    const [name] = database.objectStoreNames;
+    const store = database.transaction(name).objectStore(name);
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    const pages = await done(store.getAll(range));
+    database.close();
+    return pages
+      .flatMap(text => JSON.parse(text).data)
+      .sort((one, other) => one.decidedAt.localeCompare(other.decidedAt))
+      .map(({ decision, place }) => `${decision} ${place.title}`);
+  }, `decisions/${cityId}/`);

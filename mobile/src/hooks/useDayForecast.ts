@@ -8,8 +8,8 @@ import {
   type Trip,
 } from '@walkday/core';
 import { useEffect, useMemo, useReducer, useRef } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
 import { shallowEqual } from 'react-redux';
+import { attempt } from '../store/attempt';
 import { DayForecast, keyOfWishes } from '../store/day/DayForecast';
 import { selectDaySetting, selectWanted, type DaySetting } from '../store/day/daySlice';
 import { selectPlaces } from '../store/decks/decksSlice';
@@ -27,19 +27,18 @@ const ROUTE_AFTER_MS = 1200;
 /** Sharpens the plan's inputs in the background: where the traveller is, and real walking times. */
 function useFreshInputs({ city, start }: DaySetting, wishes: readonly PlaceWish[]) {
   const dispatch = useAppDispatch();
-  const { showBoundary } = useErrorBoundary();
   const latest = useLatest(wishes);
   const key = keyOfWishes(wishes);
   useEffect(() => {
-    dispatch(locate({ ask: false })).catch(showBoundary);
-  }, [dispatch, showBoundary]);
+    attempt(dispatch(locate({ ask: false })));
+  }, [dispatch]);
   useEffect(() => {
     const timer = setTimeout(() => {
       const places = latest.current.map(wish => wish.place).sort((a, b) => a.rank - b.rank);
-      dispatch(loadWalkTimes(city.id, places, start)).catch(showBoundary);
+      attempt(dispatch(loadWalkTimes(city.id, places, start)));
     }, ROUTE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [city.id, dispatch, key, latest, showBoundary, start]);
+  }, [city.id, dispatch, key, latest, start]);
 }
 
 /**
@@ -54,7 +53,6 @@ export function useDayForecast(city: City, now: Instant, top?: Place, next?: Pla
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a refreshed deck may bring other hours
   const forecast = useMemo(() => new DayForecast(setting), [setting, places]);
   const [, show] = useReducer((count: number) => count + 1, 0);
-  const { showBoundary } = useErrorBoundary();
   const isFocused = useIsFocused();
   useFreshInputs(setting, wishes);
 
@@ -85,12 +83,12 @@ export function useDayForecast(city: City, now: Instant, top?: Place, next?: Pla
         await runInSlices(forecast.lookAhead(wishes, top, next), signal);
       }
     };
-    const timer = setTimeout(() => work().catch(showBoundary), PLAN_AFTER_MS);
+    const timer = setTimeout(() => attempt(work()), PLAN_AFTER_MS);
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [forecast, isFocused, next, showBoundary, top, wishes]);
+  }, [forecast, isFocused, next, top, wishes]);
 
   return {
     setting,

@@ -34,7 +34,10 @@ export function DayBar({ timeline, ghostMinutes = 0, pull }: DayBarProps) {
           ]}
         />
       ))}
-      <Animated.View style={[styles.ghost, { width: share(ghostMinutes - minutes) }, ghostFade]} />
+      <Animated.View
+        testID="meter-ghost"
+        style={[styles.ghost, { width: share(ghostMinutes - minutes) }, ghostFade]}
+      />
     </View>
   );
 }

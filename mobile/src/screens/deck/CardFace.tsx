@@ -34,7 +34,8 @@ const HOURS_TONE: Record<DayHours['kind'], TagProps['tone']> = {
   closedUntilFurtherNotice: 'warning',
 };
 
-const COST_LOOK: Record<PlaceCost['kind'], { icon: IconName; color: ColorName }> = {
+const COST_LOOK: Record<PlaceCost['kind'] | 'pending', { icon: IconName; color: ColorName }> = {
+  pending: { icon: 'walk', color: 'muted' },
   fits: { icon: 'walk', color: 'open' },
   pushesOut: { icon: 'swap-horizontal', color: 'accent' },
   closed: { icon: 'door-closed-lock', color: 'accent' },
@@ -50,7 +51,8 @@ interface FactsProps {
 export interface CardFaceProps extends FactsProps {
   /** The day being planned. */
   date: LocalDate;
-  cost?: PlaceCost;
+  /** A card under the top one has none, as its cost depends on what becomes of that one. */
+  cost?: PlaceCost | 'pending';
   position: number;
   total: number;
 }
@@ -66,7 +68,7 @@ export const describeCard = ({ place, today, date, cost, position, total }: Card
     kindAndLength(place),
     formatHoursToday(place, today),
     formatPrice(place),
-    cost && formatCost(cost, place, date),
+    typeof cost === 'object' && formatCost(cost, place, date),
     t('deck.card.position', { position, total }),
   ]
     .filter(Boolean)
@@ -118,9 +120,10 @@ const Facts = memo(function FactsView({ place, today, width }: FactsProps) {
 
 export const CardFace = memo(function CardFaceView(props: CardFaceProps) {
   const { place, today, width, date, cost, position, total } = props;
-  const { icon, color } = cost ? COST_LOOK[cost.kind] : ({ icon: 'walk', color: 'muted' } as const);
+  const isKnown = typeof cost === 'object';
+  const { icon, color } = COST_LOOK[isKnown ? cost.kind : 'pending'];
   return (
-    <View style={styles.face}>
+    <View testID="card-face" style={styles.face}>
       <Picture place={place} />
       <View style={[styles.overlay, styles.position]}>
         <Text variant="caption" color="onAccent" maxScale={1.3}>
@@ -128,7 +131,7 @@ export const CardFace = memo(function CardFaceView(props: CardFaceProps) {
         </Text>
       </View>
       <Facts place={place} today={today} width={width} />
-      <View style={styles.cost}>
+      <View style={[styles.cost, !cost && styles.unseen]}>
         <Icon name={icon} size={18} color={color} />
         <Text
           testID="card-cost"
@@ -136,7 +139,7 @@ export const CardFace = memo(function CardFaceView(props: CardFaceProps) {
           color={color}
           numberOfLines={2}
           style={styles.costText}>
-          {cost ? formatCost(cost, place, date) : t('deck.cost.pending')}
+          {isKnown ? formatCost(cost, place, date) : t('deck.cost.pending')}
         </Text>
       </View>
     </View>
@@ -167,5 +170,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.gutter,
   },
+  unseen: { opacity: 0 },
   costText: { flex: 1 },
 });

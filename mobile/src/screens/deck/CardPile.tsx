@@ -6,7 +6,7 @@ import {
   type PlaceCost,
   type Verdict,
 } from '@walkday/core';
-import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -16,7 +16,8 @@ import type { Size } from '../../hooks/useLayoutSize';
 import { CardFace, describeCard, type CardFaceProps } from './CardFace';
 import type { CardAction } from './DeckButtons';
 import { MovingCard } from './MovingCard';
-import { followDeal, usePileGesture, type PileMotion } from './pileMotion';
+import { FLIGHT, followDeal, type PileMotion } from './pileMotion';
+import { usePileGesture } from './usePileGesture';
 
 interface CardPileProps {
   hand: Hand;
@@ -35,16 +36,17 @@ interface CardPileProps {
 }
 
 /** The card that was just decided, for as long as it is in the air. */
-function useLeavingCard({ move, cards }: Hand) {
+function useLeavingCard(move: Hand['move']) {
   const [landed, setLanded] = useState<Hand['move']>(null);
-  const latest = useLatest(move);
-  // What follows a landing is a new card at the bottom, which can be built a little at a time.
-  const onLanded = useCallback(() => {
-    const arrived = latest.current;
-    startTransition(() => setLanded(arrived));
-  }, [latest]);
-  const isInTheAir = move?.kind === 'left' && move !== landed && !cards.includes(move.place);
-  return [isInTheAir ? move : null, onLanded] as const;
+  useEffect(() => {
+    if (move?.kind !== 'left') {
+      return;
+    }
+    // What follows a landing is a new card at the bottom, which can be built a little at a time.
+    const timer = setTimeout(() => startTransition(() => setLanded(move)), FLIGHT.duration);
+    return () => clearTimeout(timer);
+  }, [move]);
+  return move?.kind === 'left' && move !== landed ? move : null;
 }
 
 /** At most three cards: the top one, the next, and either the one leaving or the one after. */
@@ -53,7 +55,7 @@ export function CardPile(props: CardPileProps) {
   const { cards, move, seen, total } = hand;
   const { t } = useTranslation();
   const latest = useLatest(props);
-  const [leaving, onLanded] = useLeavingCard(hand);
+  const leaving = useLeavingCard(move);
   const [throwsHeard, setThrowsHeard] = useState(0);
 
   const onThrown = useCallback(
@@ -78,7 +80,7 @@ export function CardPile(props: CardPileProps) {
   );
   const gesture = usePileGesture(
     pile,
-    { onThrown, onLanded, onTapped, onHeld },
+    { onThrown, onTapped, onHeld },
     { height: size.height, scrolls },
   );
 
@@ -87,8 +89,8 @@ export function CardPile(props: CardPileProps) {
     const order = cards.slice(0, HAND_SIZE).map(card => card.id);
     const side = move?.verdict === 'dismiss' ? -1 : 1;
     const deal = { order, throwsHeard, move: move && { kind: move.kind, id: move.place.id, side } };
-    scheduleOnUI(followDeal, pile, deal, onLanded);
-  }, [cards, move, onLanded, pile, throwsHeard]);
+    scheduleOnUI(followDeal, pile, deal);
+  }, [cards, move, pile, throwsHeard]);
 
   const faces = cards
     .slice(0, leaving ? HAND_SIZE - 1 : HAND_SIZE)
@@ -99,7 +101,7 @@ export function CardPile(props: CardPileProps) {
       total,
       width: size.width,
       position: seen + depth + 1,
-      cost: depth === 0 ? cost : undefined,
+      cost: depth === 0 ? (cost ?? 'pending') : undefined,
     }));
   const [top] = faces;
   // A card leaves looking as it did on top.

@@ -114,7 +114,7 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
         onChange={setChoices}
         onWalks={onWalks}
       />
-      <View onLayout={onLayout} style={[styles.cards, scrolls && { minHeight }]}>
+      <View testID="card-area" onLayout={onLayout} style={[styles.cards, scrolls && { minHeight }]}>
         {!top && (
           <ScrollView contentContainerStyle={styles.grow}>
             <DeckEnd

@@ -1,20 +1,16 @@
-import { useMemo } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
 import {
-  cancelAnimation,
   Easing,
   makeMutable,
   withSpring,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { durations, spring } from '../../theme';
-import { COMMIT_SHARE, DRAG_SLOP, sideOfThrow } from './throwRules';
+import { COMMIT_SHARE } from './throwRules';
 
 /** Card widths to travel before even a tilted card's corner has left the screen. */
 const OFF_SCREEN = 1.6;
-const FLIGHT = { duration: durations.tab, easing: Easing.out(Easing.quad) };
+export const FLIGHT = { duration: durations.tab, easing: Easing.out(Easing.quad) };
 /** How much of its vertical speed a thrown card keeps, in seconds of travel. */
 const DRIFT_SECONDS = 0.12;
 
@@ -63,7 +59,7 @@ export function pullAt(x: number, width: number): number {
   return Math.max(-1, Math.min(1, x / (width * COMMIT_SHARE)));
 }
 
-function throwTop(pile: PileMotion, side: number, velocityY: number, onLanded: () => void) {
+export function throwTop(pile: PileMotion, side: number, velocityY: number) {
   'worklet';
   const [id, ...rest] = pile.order.get();
   const x = pile.x.get();
@@ -72,13 +68,7 @@ function throwTop(pile: PileMotion, side: number, velocityY: number, onLanded: (
   pile.flyX.set(x);
   pile.flyY.set(y);
   pile.flyY.set(withTiming(y + velocityY * DRIFT_SECONDS, FLIGHT));
-  pile.flyX.set(
-    withTiming(side * pile.width.get() * OFF_SCREEN, FLIGHT, finished => {
-      if (finished) {
-        scheduleOnRN(onLanded);
-      }
-    }),
-  );
+  pile.flyX.set(withTiming(side * pile.width.get() * OFF_SCREEN, FLIGHT));
   pile.lag.set(1 - Math.abs(pullAt(x, pile.width.get())));
   pile.lag.set(withTiming(0, FLIGHT));
   pile.order.set(rest);
@@ -88,7 +78,7 @@ function throwTop(pile: PileMotion, side: number, velocityY: number, onLanded: (
   pile.y.set(0);
 }
 
-function springHome(pile: PileMotion, velocityX = 0, velocityY = 0) {
+export function springHome(pile: PileMotion, velocityX = 0, velocityY = 0) {
   'worklet';
   pile.x.set(withSpring(0, { ...spring, velocity: velocityX }));
   pile.y.set(withSpring(0, { ...spring, velocity: velocityY }));
@@ -102,7 +92,7 @@ export interface Deal {
 }
 
 /** Brings the pile into line with the store: a decided card flies out, and an undecided one back. */
-export function followDeal(pile: PileMotion, deal: Deal, onLanded: () => void) {
+export function followDeal(pile: PileMotion, deal: Deal) {
   'worklet';
   const { order, throwsHeard, move } = deal;
   if (throwsHeard !== pile.throws.get()) {
@@ -111,7 +101,7 @@ export function followDeal(pile: PileMotion, deal: Deal, onLanded: () => void) {
   const top = pile.order.get()[0];
   const flying = pile.flying.get();
   if (move?.kind === 'left' && move.id === top) {
-    throwTop(pile, move.side, 0, onLanded);
+    throwTop(pile, move.side, 0);
   } else if (order[0] !== top) {
     pile.grip.set(null);
     if (flying && flying.id === order[0]) {
@@ -127,82 +117,4 @@ export function followDeal(pile: PileMotion, deal: Deal, onLanded: () => void) {
     springHome(pile);
   }
   pile.order.set(order);
-}
-
-export interface PileHandlers {
-  onThrown: (placeId: string, side: number) => void;
-  onLanded: () => void;
-  onTapped: (placeId: string) => void;
-  onHeld: (isHeld: boolean) => void;
-}
-
-/** The drag and the tap, both on the UI thread. Inside a scrolling page, a vertical drag scrolls. */
-export function usePileGesture(
-  pile: PileMotion,
-  { onThrown, onLanded, onTapped, onHeld }: PileHandlers,
-  { height, scrolls }: { height: number; scrolls: boolean },
-) {
-  return useMemo(() => {
-    const drag = Gesture.Pan()
-      .withTestId('card-drag')
-      .maxPointers(1)
-      .onBegin(({ y }) => {
-        const id = pile.order.get()[0];
-        if (id !== undefined) {
-          cancelAnimation(pile.x);
-          cancelAnimation(pile.y);
-          pile.grip.set({ id, x: pile.x.get(), y: pile.y.get() });
-          if (Math.abs(pile.x.get()) < 1) {
-            pile.pivot.set(y > height * 0.6 ? -1 : 1);
-          }
-          scheduleOnRN(onHeld, true);
-        }
-      })
-      .onUpdate(({ translationX, translationY }) => {
-        const grip = pile.grip.get();
-        if (grip) {
-          pile.x.set(grip.x + translationX);
-          pile.y.set(grip.y + translationY);
-        }
-      })
-      .onEnd((release, isReleased) => {
-        const grip = pile.grip.get();
-        if (!grip) {
-          return;
-        }
-        const x = grip.x + release.translationX;
-        const side = isReleased ? sideOfThrow({ ...release, x }, pile.width.get()) : 0;
-        if (side === 0) {
-          pile.grip.set(null);
-          springHome(pile, release.velocityX, release.velocityY);
-        } else {
-          pile.throws.set(pile.throws.get() + 1);
-          throwTop(pile, side, release.velocityY, onLanded);
-          scheduleOnRN(onThrown, grip.id, side);
-        }
-      })
-      .onFinalize(() => {
-        // Still gripped: the touch stopped the card but never became a drag.
-        if (pile.grip.get()) {
-          pile.grip.set(null);
-          springHome(pile);
-        }
-        scheduleOnRN(onHeld, false);
-      });
-    if (scrolls) {
-      drag.activeOffsetX([-DRAG_SLOP, DRAG_SLOP]).failOffsetY([-DRAG_SLOP, DRAG_SLOP]);
-    } else {
-      drag.minDistance(DRAG_SLOP);
-    }
-    const tap = Gesture.Tap()
-      .withTestId('card-tap')
-      .maxDistance(DRAG_SLOP)
-      .onEnd((_tap, isTap) => {
-        const id = pile.order.get()[0];
-        if (isTap && id !== undefined) {
-          scheduleOnRN(onTapped, id);
-        }
-      });
-    return Gesture.Race(drag, tap);
-  }, [height, onHeld, onLanded, onTapped, onThrown, pile, scrolls]);
 }

@@ -6,6 +6,8 @@ export const COMMIT_SHARE = 0.3;
 const FLICK_SPEED = 650;
 /** A tremor at the end of a tap can be fast, but it isn't this long. */
 const MIN_FLICK_DISTANCE = 32;
+/** A thumb sweeps in an arc, so a swipe may climb a little more than it goes sideways. */
+const MIN_SLANT = 0.75;
 
 export interface Release {
   /** Where the card is, from its resting place. */
@@ -24,7 +26,8 @@ export function sideOfThrow(release: Release, width: number): -1 | 0 | 1 {
   const side = x > 0 ? 1 : -1;
   const travelled = translationX * side;
   const speed = velocityX * side;
-  const isSideways = travelled >= MIN_FLICK_DISTANCE && travelled > Math.abs(translationY);
+  const isSideways =
+    travelled >= MIN_FLICK_DISTANCE && travelled > Math.abs(translationY) * MIN_SLANT;
   const isFlick = speed >= FLICK_SPEED && speed > Math.abs(velocityY);
   // Flicking back towards the middle is a change of mind, however far out the card is.
   const isFarEnough = x * side >= width * COMMIT_SHARE && speed > -FLICK_SPEED;

@@ -7,7 +7,6 @@ import {
   type WalkTimes,
 } from '@walkday/core';
 import { useEffect, useState } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -16,6 +15,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDecide } from '../../hooks/useDecide';
 import { useLargeText } from '../../hooks/useTextScale';
+import { attempt } from '../../store/attempt';
 import { decide } from '../../store/decisions/changeDecisions';
 import { selectLog } from '../../store/decisions/decisionsSlice';
 import { selectPlaces } from '../../store/decks/decksSlice';
@@ -32,7 +32,6 @@ interface OnYourWayProps {
 
 function useSuggestions(plan: Trip, walkTimes?: WalkTimes): Suggestion[] {
   const dispatch = useAppDispatch();
-  const { showBoundary } = useErrorBoundary();
   const places = useAppSelector(state => selectPlaces(state, plan.cityId));
   const standing = useAppSelector(state => standingOf(selectLog(state, plan.cityId)));
   const [found, setFound] = useState<Suggestion[]>([]);
@@ -49,9 +48,9 @@ function useSuggestions(plan: Trip, walkTimes?: WalkTimes): Suggestion[] {
         await dispatch(loadWalkTimes(plan.cityId, points, plan.start));
       }
     };
-    work().catch(showBoundary);
+    attempt(work());
     return () => controller.abort();
-  }, [dispatch, places, plan, showBoundary, standing, walkTimes]);
+  }, [dispatch, places, plan, standing, walkTimes]);
   return found.filter(({ place }) => !standing.has(place.id));
 }
 
