@@ -86,6 +86,10 @@ export async function withPlacePhotos(page: Page, places, names: string[]) {
     const name = names[index % names.length];
     const { author, licence, source } = credits.find(({ file }) => file === `${name}.jpg`);
     const photoCredit = { author, licence, sourceUrl: source, licenceUrl: null };
-    return { ...place, photoUrl: `${test.info().project.use.baseURL}/place-photos/${name}`, photoCredit };
+    return {
+      ...place,
+      photoUrl: `${test.info().project.use.baseURL}/place-photos/${name}`,
+      photoCredit,
+    };
   });
 }

@@ -1,4 +1,6 @@
+import { clearSharedCards } from '../device/cardShare';
 import { evictAllPhotos } from '../device/photoCache';
+import { deleteAllRecapPhotos } from '../device/recapPhotos';
 import { t } from '../i18n';
 import { signOut } from './account/session';
 import { receiptIssued } from './entitlement/entitlementSlice';
@@ -16,6 +18,11 @@ export const deleteLocalData =
     if (receipt) {
       dispatch(receiptIssued({ ...receipt }));
     }
-    await Promise.all([dispatch(signOut()), evictAllPhotos()]);
+    await Promise.all([
+      dispatch(signOut()),
+      evictAllPhotos(),
+      deleteAllRecapPhotos(),
+      clearSharedCards(),
+    ]);
     notify(t('settings.data.deleted'));
   };

@@ -9,10 +9,14 @@ import { useOpenCity } from './useOpenCity';
 
 export function CityRow({ city }: { city: City }) {
   const { t } = useTranslation();
-  const { name, country, localName } = city;
+  const { name, country, localName, region } = city;
   const label = t('cities.cityLabel', { name, country });
   return (
-    <Touchable aria-label={label} onPress={useOpenCity(city)} style={styles.row}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={region}
+      onPress={useOpenCity(city)}
+      style={styles.row}>
       <CityPicture city={city} style={styles.picture} />
       <View style={styles.texts}>
         <Text variant="name">{label}</Text>
@@ -21,6 +25,11 @@ export function CityRow({ city }: { city: City }) {
             {localName}
           </Text>
         )}
+        {region ? (
+          <Text variant="caption" color="muted">
+            {region}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
