@@ -1,6 +1,7 @@
 import { hashText } from '@walkday/core';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { version } from '../../package.json';
+import { ensureFolder, removeIfThere } from './files';
 
 // Not the cache folder, which the system empties just when a traveller with a full phone is offline.
 const ROOT = `${Dirs.DocumentDir}/place-photos`;
@@ -12,9 +13,7 @@ const HEADERS = { 'User-Agent': `Walkday/${version} (city walking day planner)` 
 export async function storePhoto(folder: string, url: string): Promise<string> {
   const path = `${ROOT}/${folder}/${hashText(url)}.jpg`;
   if (!(await FileSystem.exists(path))) {
-    if (!(await FileSystem.exists(`${ROOT}/${folder}`))) {
-      await FileSystem.mkdir(`${ROOT}/${folder}`);
-    }
+    await ensureFolder(`${ROOT}/${folder}`);
     // Only a whole picture gets the final name, never a cut-off one or a captive portal's page.
     const partial = `${path}.part`;
     const { ok, status, getHeader } = await FileSystem.fetch(url, {
@@ -30,9 +29,5 @@ export async function storePhoto(folder: string, url: string): Promise<string> {
 }
 
 /** Without a folder, removes them all. */
-export async function removeStoredPhotos(folder?: string): Promise<void> {
-  const path = folder ? `${ROOT}/${folder}` : ROOT;
-  if (await FileSystem.exists(path)) {
-    await FileSystem.unlink(path);
-  }
-}
+export const removeStoredPhotos = (folder?: string): Promise<void> =>
+  removeIfThere(folder ? `${ROOT}/${folder}` : ROOT);
