@@ -17,8 +17,6 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
-  /* Or the browser takes a swipe right as Back. */
-  overscroll-behavior: none;
 }
 
 body {
@@ -36,6 +34,11 @@ body {
   overflow: clip;
   background: #faf4e8;
   user-select: none;
+}
+
+/* Or the browser takes a swipe right as Back, and leaves the app. */
+* {
+  overscroll-behavior-x: none;
 }
 
 #phone * {
