@@ -1,5 +1,5 @@
 import type { CardFace, CardInk, CardText, Rect } from './cardTypes';
-import { longestWordEms, wrapEvenly } from './wrapText';
+import { measureText, wrapEvenly } from './wrapText';
 
 /** Text and rules that move as one, laid out from (0, 0). */
 export interface Block {
@@ -69,11 +69,14 @@ export function textLines(lines: readonly string[], width: number, style: TextSt
 
 /** The largest size, up to the style's, at which the text keeps its words whole and fits the box. */
 export function fittedText(text: string, width: number, height: number, style: TextStyle): Block {
-  const longestWord = longestWordEms(text, style.face);
+  const measured = measureText(text, style.face);
   // A word that would make the text tiny is broken instead.
-  let size = Math.min(style.size, Math.max(width / (longestWord + 0.01), style.size / 2.5));
+  let size = Math.min(
+    style.size,
+    Math.max(width / (measured.longestWordEms + 0.01), style.size / 2.5),
+  );
   for (; ; size *= 0.96) {
-    const lines = wrapEvenly(text, style.face, width / size);
+    const lines = wrapEvenly(measured, width / size);
     if (lines.length * size * style.leading <= height) {
       return textLines(lines, width, { ...style, size });
     }

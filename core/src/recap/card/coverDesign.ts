@@ -10,9 +10,13 @@ export function coverDesign(content: CardContent, page: Page): CardLayout | null
   const { width, height, left, bottom, gap, isStory } = page;
   const shown = content.pictures.slice(0, 1);
   const foot = footer(content, shown, page);
-  const band = itinerary(content, page, isStory ? 230 : 130, isStory ? 420 : 250);
-  const large = { ...page, type: { ...page.type, title: page.type.title * 1.15 } };
-  const title = heading(content, large);
+  const coverPage = {
+    ...page,
+    type: { ...page.type, title: page.type.title * 1.15, stop: page.type.stop * 0.9 },
+  };
+  const band = itinerary(content, coverPage, isStory ? 230 : 130, isStory ? 420 : 250);
+
+  const title = heading(content, coverPage);
   const head = stacked(gap / 2, title, noteBlock(content, page));
 
   const bandTop = bottom - foot.height - gap - band.height;

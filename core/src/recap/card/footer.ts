@@ -3,7 +3,7 @@ import type { CardPicture } from './cardPictures';
 import type { CardContent } from './cardTypes';
 import type { Page } from './page';
 import { textEms } from './textWidth';
-import { tidy, wrapText } from './wrapText';
+import { measureText, tidy } from './wrapText';
 
 /** Distance, places, time and sunset, spread from margin to margin. */
 function figuresRow({ figures }: CardContent, { measure, type }: Page): Block {
@@ -38,7 +38,7 @@ function figuresRow({ figures }: CardContent, { measure, type }: Page): Block {
 export function footer(content: CardContent, shown: readonly CardPicture[], page: Page): Block {
   const { measure, gap, type } = page;
   const credits = textLines(
-    wrapText(tidy(content.creditsFor(shown)), 'small', measure / type.credits),
+    measureText(tidy(content.creditsFor(shown)), 'small').wrap(measure / type.credits),
     measure,
     { face: 'small', size: type.credits, ink: 'soft', leading: 1.35 },
   );

@@ -17,7 +17,7 @@ function dateline({ date, imprint }: CardContent, { measure, type }: Page): Bloc
 
 /** A title shrinks this far to have its subtitle beside it, and this far to stay on one line. */
 const LEAST_WITH_SUBTITLE = 0.8;
-const LEAST_ON_ONE_LINE = 0.48;
+const LEAST_ON_ONE_LINE = 0.45;
 
 function headline({ title, subtitle }: CardContent, { measure, type }: Page): Block {
   const large: TextStyle = { face: 'headline', size: type.title, ink: 'strong', leading: 1.16 };

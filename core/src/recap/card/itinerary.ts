@@ -34,14 +34,11 @@ export function itinerary(
   };
   // The list gets more height, then more width, before its type gets small.
   let band = split(wanted, least);
-  for (const [share, height] of [
-    [wanted, (least + most) / 2],
-    [0.3, (least + most) / 2],
-    [0.26, most],
-  ] as const) {
-    if (band.list.size < type.stop * 0.84) {
-      band = split(share, height);
-    }
+  if (band.list.size < type.stop * 0.84) {
+    band = split(Math.min(wanted, 0.36), (least + most) / 2);
+  }
+  if (band.list.size < type.stop * 0.78) {
+    band = split(Math.min(wanted, 0.26), most);
   }
   const { mapWidth, list } = band;
   const mapHeight = isOneStop

@@ -5,7 +5,7 @@ import { estimateLeg, wrapDegrees } from '../../geo';
 import { CARD_DESIGNS, CARD_SIZES, MAX_RECAP_NOTE, MAX_RECAP_TITLE } from '../../model';
 import { cropOf, layoutCard, shortened } from '..';
 import { charactersOf, textEms } from './textWidth';
-import { wrapText } from './wrapText';
+import { measureText } from './wrapText';
 
 const SLACK = 0.01;
 const CREDIT = 'Jean-Pierre Dalbéra and others from Paris, France, CC BY-SA 4.0';
@@ -205,6 +205,7 @@ test.each(CARD_SIZES)("a %s journal shows each of the traveller's photos, up to 
 });
 
 test('lines break between words or CJK characters, and never inside an emoji', () => {
+  const wrapText = (text, face, ems) => measureText(text, face).wrap(ems);
   expect(wrapText('Piazza del Popolo', 'headline', 5)).toEqual(['Piazza del', 'Popolo']);
   expect(wrapText('東京都、浅草寺', 'headline', 3.2)).toEqual(['東京', '都、浅', '草寺']);
   expect(wrapText('👨‍👩‍👧‍👦🇮🇹👍🏽', 'headline', 1.5)).toEqual(['👨‍👩‍👧‍👦', '🇮🇹', '👍🏽']);

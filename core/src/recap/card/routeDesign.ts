@@ -76,7 +76,7 @@ export function routeDesign(content: CardContent, page: Page): CardLayout | null
   const pinRadius = type.pin * (stops > 10 ? 1.05 : 1.3);
   // A single stop stands under its picture, which then fills the map.
   const radius =
-    stops === 1 ? Math.min(ground.height * 0.42, 380) : Math.min(panel.height * 0.23, 150);
+    stops === 1 ? Math.min(ground.height * 0.38, 380) : Math.min(panel.height * 0.23, 150);
   const drop = stops === 1 ? Math.min(2 * radius, ground.height - 2 * pinRadius) : 0;
   const frame = { ...ground, y: ground.y + drop, height: ground.height - drop };
   const padding = Math.min(frame.height, frame.width) * 0.03;

@@ -1,5 +1,6 @@
+import type { PixelSize } from '../photoSize';
 import { merged, moved, stacked, textLines, type Block } from './block';
-import { longestWordEms, wrapText } from './wrapText';
+import { measureText, type MeasuredText } from './wrapText';
 
 const LEADING = 1.24;
 /** In ems. */
@@ -20,17 +21,22 @@ interface Setting {
 /** A single stop needs no number. */
 const indentFor = (count: number) => (count === 1 ? 0 : count < 10 ? 1.15 : 1.7);
 
-function set(names: readonly string[], width: number, size: number, count: number): Setting | null {
+function set(
+  names: readonly MeasuredText[],
+  { width, height }: PixelSize,
+  size: number,
+  count: number,
+): Setting | null {
   const ems = (width / size - COLUMN_GAP * (count - 1)) / count - indentFor(names.length);
-  if (ems < LEAST_NAME_WIDTH) {
+  const each = Math.ceil(names.length / count);
+  if (ems < LEAST_NAME_WIDTH || (each * (LEADING + ROW_GAP) - ROW_GAP) * size > height) {
     return null;
   }
-  const rows = names.map(name => wrapText(name, 'headline', ems));
-  const each = Math.ceil(names.length / count);
+  const rows = names.map(name => name.wrap(ems));
   const columns = Array.from({ length: count }, (_, at) => rows.slice(at * each, (at + 1) * each));
   const heights = columns.map(column => column.flat().length * LEADING + column.length * ROW_GAP);
   const wraps = rows.flat().length - rows.length;
-  const broken = names.filter(name => longestWordEms(name, 'headline') > ems).length;
+  const broken = names.filter(name => name.longestWordEms > ems).length;
   return {
     size,
     columns,
@@ -42,14 +48,15 @@ function set(names: readonly string[], width: number, size: number, count: numbe
 /** The stops by number, in the columns and the type size that read best in the box. None is cut. */
 export function stopList(
   names: readonly string[],
-  box: { width: number; height: number },
+  box: PixelSize,
   largest: number,
   fewestColumns = 1,
 ): Block & { size: number } {
+  const measured = names.map(name => measureText(name, 'headline'));
   let best: Setting | null = null;
   for (let size = largest; !best || size > best.score; size *= 0.96) {
     for (let count = fewestColumns; count <= 4; count++) {
-      const setting = set(names, box.width, size, count);
+      const setting = set(measured, box, size, count);
       if (setting && setting.height <= box.height && setting.score > (best?.score ?? 0)) {
         best = setting;
       }

@@ -77,19 +77,6 @@ function emsOf(character: string, face: CardFace): number {
   return (isCapital ? Math.max(width, CAPITAL_WIDTH) : width) + vowelSigns * 0.5;
 }
 
-const MAX_REMEMBERED = 4096;
-const remembered = new Map<string, number>();
-
 /** At least as wide as `text` will be drawn at a size of 1. */
-export function textEms(text: string, face: CardFace): number {
-  const key = `${face} ${text}`;
-  let ems = remembered.get(key);
-  if (ems === undefined) {
-    ems = charactersOf(text).reduce((sum, one) => sum + emsOf(one, face), 0) * KERNING_ALLOWANCE;
-    if (remembered.size >= MAX_REMEMBERED) {
-      remembered.clear();
-    }
-    remembered.set(key, ems);
-  }
-  return ems;
-}
+export const textEms = (text: string, face: CardFace): number =>
+  charactersOf(text).reduce((sum, one) => sum + emsOf(one, face), 0) * KERNING_ALLOWANCE;

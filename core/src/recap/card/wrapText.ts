@@ -8,35 +8,60 @@ const WORD =
 /** Line breaks and runs of spaces become one space. A no-break space stays. */
 export const tidy = (text: string): string => text.replace(/[^\S\u00A0]+/g, ' ').trim();
 
-const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
-
-export const longestWordEms = (text: string, face: CardFace): number =>
-  Math.max(0, ...wordsOf(text).map(word => textEms(word.trimEnd(), face)));
-
-/** Breaks text into lines of at most `ems`. Only a word longer than a line is split. */
-export function wrapText(text: string, face: CardFace, ems: number): string[] {
-  const pieces = wordsOf(text).flatMap(word =>
-    textEms(word.trimEnd(), face) > ems ? charactersOf(word) : [word],
-  );
-  const lines: string[] = [];
-  let used = Infinity;
-  for (const piece of pieces) {
-    if (piece !== ' ' && used + textEms(piece.trimEnd(), face) > ems) {
-      lines.push('');
-      used = 0;
-    }
-    lines[lines.length - 1] += piece;
-    used += textEms(piece, face);
-  }
-  return lines.map(line => line.trimEnd());
+interface Piece {
+  text: string;
+  /** With its trailing space, and without. */
+  ems: number;
+  inkEms: number;
 }
 
-/** As few lines as `wrapText` gives, of even length, so that no word is left alone on the last. */
-export function wrapEvenly(text: string, face: CardFace, ems: number): string[] {
-  let lines = wrapText(text, face, ems);
-  const longestWord = longestWordEms(text, face);
-  for (let tighter = ems * 0.95; lines.length > 1 && tighter >= longestWord; tighter *= 0.95) {
-    const tried = wrapText(text, face, tighter);
+const pieceOf = (text: string, face: CardFace): Piece => ({
+  text,
+  ems: textEms(text, face),
+  inkEms: textEms(text.trimEnd(), face),
+});
+
+/** Text that is measured once, to be tried at many widths. */
+export interface MeasuredText {
+  longestWordEms: number;
+  /** Lines of at most `ems`. Only a word longer than a line is split. */
+  wrap: (ems: number) => string[];
+}
+
+export function measureText(text: string, face: CardFace): MeasuredText {
+  const words = (text.match(WORD) ?? []).map(word => ({
+    ...pieceOf(word, face),
+    letters: null as Piece[] | null,
+  }));
+  const wrap = (ems: number) => {
+    const lines: string[] = [];
+    let used = Infinity;
+    const add = (piece: Piece) => {
+      if (piece.text !== ' ' && used + piece.inkEms > ems) {
+        lines.push('');
+        used = 0;
+      }
+      lines[lines.length - 1] += piece.text;
+      used += piece.ems;
+    };
+    for (const word of words) {
+      if (word.inkEms <= ems) {
+        add(word);
+      } else {
+        word.letters ??= charactersOf(word.text).map(letter => pieceOf(letter, face));
+        word.letters.forEach(add);
+      }
+    }
+    return lines.map(line => line.trimEnd());
+  };
+  return { longestWordEms: Math.max(0, ...words.map(word => word.inkEms)), wrap };
+}
+
+/** As few lines as will do, of even length, so that no word is left alone on the last. */
+export function wrapEvenly({ wrap, longestWordEms }: MeasuredText, ems: number): string[] {
+  let lines = wrap(ems);
+  for (let tighter = ems * 0.95; lines.length > 1 && tighter >= longestWordEms; tighter *= 0.95) {
+    const tried = wrap(tighter);
     if (tried.length > lines.length) {
       break;
     }
