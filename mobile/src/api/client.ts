@@ -14,7 +14,7 @@ export type ApiResult<T> =
 
 /** Calls our backend and nothing else, so the token can't reach another host. */
 export const client = axios.create({
-  baseURL: BACKEND_URL,
+  baseURL: BACKEND_URL ?? undefined,
   allowAbsoluteUrls: false,
   timeout: TIMEOUT_MS,
 });
@@ -28,6 +28,9 @@ export async function request<T>(
   schema: z.ZodType<T>,
   config: AxiosRequestConfig,
 ): Promise<ApiResult<T>> {
+  if (BACKEND_URL === null) {
+    return { error: { kind: 'unreachable' } };
+  }
   try {
     const { data, headers } = await client.request<unknown>(config);
     const answer = schema.safeParse(data);
