@@ -55,7 +55,7 @@ test('a discarded draft leaves no trip', async ({ page }) => {
   await page.goto('/');
   await planDay(page, 'Rome', 2);
   await press(page, 'Add a lunch break');
-  await expect(button(page, 'Undo the last change')).toBeVisible();
+  await expect(button(page, 'Undo the last change')).toBeEnabled();
   await press(page, 'Back');
   await press(page, 'Discard');
   await expect(button(page, 'Start Trip')).toBeVisible();

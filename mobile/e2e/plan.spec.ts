@@ -137,13 +137,13 @@ test('a visit is lengthened, booked, moved and removed, and each step is undone'
     await press(page, 'Undo the last change');
   }
   await expect(stopTimes(page)).toHaveText(['09:10', '10:05', '11:00']);
-  await expect(button(page, 'Undo the last change')).toHaveCount(0);
+  await expect(button(page, 'Undo the last change')).toBeDisabled();
 });
 
 test('the name, the day and a lunch break can be changed with no signal', async ({ page }) => {
   await goOffline(page);
   await openPlan(page, romeTrip());
-  await expect(text(page, 'Saved offline. Turns come with a signal')).toBeVisible();
+  await expect(text(page, 'Saved offline. Turns need a signal')).toBeVisible();
   await press(page, 'Rename the trip');
   await page.getByLabel('Trip name').fill('  Rome with   Nonna ');
   await press(page, 'Done');

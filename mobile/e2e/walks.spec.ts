@@ -16,7 +16,7 @@ test('with no signal, a theme opens as the day that its card promised, and spend
     ', ',
   );
   await card.click();
-  await expect(text(page, 'Sacred places in Rome')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sacred places' })).toBeVisible();
   await expect(stopTitles(page)).toHaveText(titles);
   await expect(part(page, 'plan-totals')).toHaveText(
     new RegExp(`^${stops}.*${distance}.*${duration}`),

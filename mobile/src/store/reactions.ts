@@ -2,6 +2,7 @@ import { cacheTripContent, evictOldCityPhotos } from './cities/cacheReactions';
 import { forgetAskedForOnceSaved } from './day/forgetAskedFor';
 import { settleDecisionsAfterTrips } from './decisions/changeDecisions';
 import { removeRecapFiles } from './recap/removeRecapFiles';
+import { rememberPickedStart } from './planning/rememberStart';
 import { routeEstimatedLegs } from './routing/routeTrip';
 import type { Listen } from './types';
 
@@ -11,6 +12,7 @@ export const REACTIONS: ((listen: Listen) => void)[] = [
   settleDecisionsAfterTrips,
   forgetAskedForOnceSaved,
   // Routing
+  rememberPickedStart,
   routeEstimatedLegs,
   // Caches
   cacheTripContent,

@@ -1,7 +1,6 @@
 export const walks = {
   title: 'Ready-made walks',
-  subtitle: '{{city}} · they use none of your likes',
-  tripName: '{{theme}} in {{city}}',
+  subtitle: '{{city}} · no likes needed',
   day: '{{date}} from {{clock}}',
   changeDay: 'Change the day: {{day}}',
   planning: 'Planning this walk',
@@ -15,7 +14,7 @@ export const walks = {
   },
   mood: {
     essentials: 'For a first day',
-    beyond: 'For the second',
+    beyond: 'For a second day',
     museums: 'For a day indoors',
     history: 'For the long story',
     sacred: 'For a quieter day',

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { timelineOf, type Place, type Trip } from '@walkday/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -25,6 +25,9 @@ import { useFixes } from './useFixes';
 import { usePlanEdits } from './usePlanEdits';
 import { WontFit } from './WontFit';
 
+/** Under this, the map and the tools shrink to leave the first stops in view. */
+const SMALL_PHONE_WIDTH = 370;
+
 export function DayPlan({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const { edits, isPlanning } = usePlanEdits(trip.id);
@@ -34,6 +37,7 @@ export function DayPlan({ trip }: { trip: Trip }) {
   const { frameRef, scroller, scrollProps } = useAutoScroll();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [isDragging, setDragging] = useState(false);
+  const [isSmall, setSmall] = useState(false);
   const isFocused = useIsFocused();
 
   const isOver = trip.state === 'completed';
@@ -56,12 +60,14 @@ export function DayPlan({ trip }: { trip: Trip }) {
     };
   }, []);
 
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    layout.width > 0 && setSmall(layout.width < SMALL_PHONE_WIDTH);
+
   const subtitle = joinFacts(formatDate(trip.date), t('plan.from', { clock: trip.startTime }));
   return (
     <Screen
       header={
         <Header title={trip.name} subtitle={subtitle}>
-          {canUndo && <IconButton icon="undo" label={t('plan.undo')} onPress={edits.undo} />}
           {!isOver && (
             <IconButton
               icon="pencil-outline"
@@ -71,18 +77,23 @@ export function DayPlan({ trip }: { trip: Trip }) {
           )}
         </Header>
       }>
-      <View ref={frameRef} collapsable={false} style={styles.frame}>
+      <View ref={frameRef} onLayout={onLayout} collapsable={false} style={styles.frame}>
         <Animated.ScrollView
           {...scrollProps}
           testID="plan-scroll"
           scrollEventThrottle={16}
           contentContainerStyle={styles.content}>
-          <PlanSummary trip={trip} timeline={timeline} isPlanning={isPlanning} />
+          <PlanSummary trip={trip} timeline={timeline} isSmall={isSmall} isPlanning={isPlanning} />
           {isUnderWay && (
             <RunningLateCard trip={trip} walkTimes={walkTimes} onReplan={open.replan} />
           )}
           {!isOver && (
-            <PlanTools trip={trip} edits={edits} onDay={isAhead ? open.day : undefined} />
+            <PlanTools
+              trip={trip}
+              isSmall={isSmall}
+              edits={edits}
+              onDay={isAhead ? open.day : undefined}
+            />
           )}
           <Timeline
             trip={trip}
@@ -106,7 +117,12 @@ export function DayPlan({ trip }: { trip: Trip }) {
           )}
         </Animated.ScrollView>
       </View>
-      <PlanActions trip={trip} isEmpty={timeline.totals.places === 0} isPlanning={isPlanning} />
+      <PlanActions
+        trip={trip}
+        isEmpty={timeline.totals.places === 0}
+        isPlanning={isPlanning}
+        onUndo={canUndo ? edits.undo : undefined}
+      />
       {sheet && <PlanSheets sheet={sheet} trip={trip} edits={edits} onChange={setSheet} />}
       <LeaveGuard tripId={trip.id} isNeeded={trip.state === 'draft' && canUndo} />
     </Screen>

@@ -17,7 +17,9 @@ interface Total {
 
 function stopsTotal(trip: Trip, { stops, totals }: Timeline): Total {
   const value = translate('common.stops', { count: totals.places });
-  const visited = stops.filter(({ stop, place }) => place && stop.arrivedAt).length;
+  const visited = stops.filter(
+    ({ stop, place }) => place && (stop.arrivedAt || trip.recap.ticked.includes(place.id)),
+  ).length;
   const warned = stops.filter(stop => stop.warnings.length > 0).length;
   if (trip.state === 'completed' || visited > 0) {
     return { value, label: translate('plan.totals.done', { count: visited }) };
@@ -34,11 +36,17 @@ function stopsTotal(trip: Trip, { stops, totals }: Timeline): Total {
 interface PlanSummaryProps {
   trip: Trip;
   timeline: Timeline;
+  isSmall: boolean;
   isPlanning: boolean;
 }
 
 /** The map and the day's totals. */
-export const PlanSummary = memo(function Summary({ trip, timeline, isPlanning }: PlanSummaryProps) {
+export const PlanSummary = memo(function Summary({
+  trip,
+  timeline,
+  isSmall,
+  isPlanning,
+}: PlanSummaryProps) {
   const { t } = useTranslation();
   const { places, meters, walkMinutes, minutes, finish, spareMinutes } = timeline.totals;
   if (places === 0) {
@@ -50,8 +58,9 @@ export const PlanSummary = memo(function Summary({ trip, timeline, isPlanning }:
       />
     );
   }
-  const totals: Total[] = [
-    stopsTotal(trip, timeline),
+  // What was really walked is the recap's to say.
+  const asPlanned: Total[] = [{ value: formatDistance(meters), label: t('plan.totals.planned') }];
+  const ahead: Total[] = [
     {
       value: formatDistance(meters),
       label: t('plan.totals.onFoot', { duration: formatDuration(walkMinutes) }),
@@ -62,9 +71,13 @@ export const PlanSummary = memo(function Summary({ trip, timeline, isPlanning }:
       isWarning: spareMinutes < 0,
     },
   ];
+  const totals = [stopsTotal(trip, timeline), ...(trip.state === 'completed' ? asPlanned : ahead)];
   return (
     <View style={styles.card}>
-      <View role="group" aria-label={t('plan.map', { count: places })} style={styles.map}>
+      <View
+        role="group"
+        aria-label={t('plan.map', { count: places })}
+        style={[styles.map, isSmall && styles.smallMap]}>
         <RoutePreview trip={trip} />
         {isPlanning && (
           <ActivityIndicator
@@ -100,6 +113,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   map: { height: 164, backgroundColor: colors.sunken },
+  smallMap: { height: 116 },
   busy: { position: 'absolute', top: spacing.md, right: spacing.md },
   totals: {
     flexDirection: 'row',

@@ -6,39 +6,48 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { spacing } from '../../theme';
 import type { PlanEdits } from './usePlanEdits';
 
-const Tool = (props: ButtonProps) => (
-  <Button compact variant="soft" style={styles.tool} {...props} />
-);
-
 interface PlanToolsProps {
   trip: Trip;
   edits: PlanEdits;
-  /** Absent once the walk has begun. */
+  isSmall: boolean;
+  /** Absent once the walk has begun, when Re-plan also takes the place of Best order. */
   onDay?: () => void;
 }
 
-export const PlanTools = memo(function Tools({ trip, edits, onDay }: PlanToolsProps) {
+export const PlanTools = memo(function Tools({ trip, edits, isSmall, onDay }: PlanToolsProps) {
   const { t } = useTranslation();
   const hasStops = trip.stops.length > 0;
+  const offersLunch = hasStops && !hasBreak(trip);
+  const tool = ({ icon, ...props }: ButtonProps) => (
+    <Button
+      compact
+      variant="soft"
+      icon={isSmall ? undefined : icon}
+      style={styles.tool}
+      {...props}
+    />
+  );
+  if (!onDay && !offersLunch) {
+    return null;
+  }
   return (
     <View style={styles.tools}>
-      {onDay && <Tool icon="calendar-clock" label={t('plan.tools.day')} onPress={onDay} />}
-      {hasStops && !hasBreak(trip) && (
-        <Tool
-          icon="plus"
-          label={t('plan.tools.lunch')}
-          aria-label={t('plan.tools.addLunch')}
-          onPress={edits.addLunch}
-        />
-      )}
-      {hasStops && onDay && (
-        <Tool
-          icon="auto-fix"
-          variant={trip.orderIsTravellers ? 'primary' : 'soft'}
-          label={t('plan.tools.bestOrder')}
-          onPress={edits.bestOrder}
-        />
-      )}
+      {onDay && tool({ icon: 'calendar-clock', label: t('plan.tools.day'), onPress: onDay })}
+      {offersLunch &&
+        tool({
+          icon: 'plus',
+          label: t(onDay ? 'plan.tools.lunch' : 'plan.tools.addLunch'),
+          'aria-label': t('plan.tools.addLunch'),
+          onPress: edits.addLunch,
+        })}
+      {hasStops &&
+        onDay &&
+        tool({
+          icon: 'auto-fix',
+          variant: trip.orderIsTravellers ? 'primary' : 'soft',
+          label: t('plan.tools.bestOrder'),
+          onPress: edits.bestOrder,
+        })}
     </View>
   );
 });

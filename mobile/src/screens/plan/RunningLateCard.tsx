@@ -1,4 +1,10 @@
-import { changesBetween, retimeFromHere, type Trip, type WalkTimes } from '@walkday/core';
+import {
+  changesBetween,
+  retimeFromHere,
+  timelineOf,
+  type Trip,
+  type WalkTimes,
+} from '@walkday/core';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,29 +30,33 @@ export const RunningLateCard = memo(function Card({
 }: RunningLateCardProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { minutes, isAnotherDay } = useMemo(() => {
+  const { minutes, isAnotherDay, isCrowded } = useMemo(() => {
     const retimed = retimeFromHere(trip, null, { now, walkTimes });
     return {
       minutes: changesBetween(trip, retimed).finishesLaterMinutes,
       isAnotherDay: retimed.date !== trip.date,
+      isCrowded: timelineOf(retimed).stops.some(
+        ({ stop, warnings }) => !stop.keptAnyway && warnings.length > 0,
+      ),
     };
   }, [now, trip, walkTimes]);
   const isLate = !isAnotherDay && minutes >= LATE_MINUTES;
+  const needsReplan = isLate || isCrowded;
   return (
-    <View style={[styles.card, isLate && styles.late]}>
+    <View style={[styles.card, needsReplan && styles.late]}>
       <View style={styles.words}>
         <Text variant="name" maxScale={1.5}>
           {isLate
             ? t('plan.late.behind', { duration: formatDuration(minutes) })
-            : t('plan.late.onTime')}
+            : t(isCrowded ? 'plan.late.crowded' : 'plan.late.onTime')}
         </Text>
         <Text variant="detail" color="muted">
-          {t(isLate ? 'plan.late.behindBody' : 'plan.late.onTimeBody')}
+          {t(needsReplan ? 'plan.late.behindBody' : 'plan.late.onTimeBody')}
         </Text>
       </View>
       <Button
         compact
-        variant={isLate ? 'primary' : 'secondary'}
+        variant={needsReplan ? 'primary' : 'secondary'}
         label={t('plan.late.action')}
         onPress={onReplan}
       />

@@ -19,10 +19,7 @@ export function useWalks(city: City, places: readonly Place[]) {
         ...setting,
         places,
         now: Date.now(),
-        identify: theme => ({
-          id: theme,
-          name: t('walks.tripName', { theme: t(`walks.theme.${theme}`), city: setting.city.name }),
-        }),
+        identify: theme => ({ id: theme, name: t(`walks.theme.${theme}`) }),
       });
       return { walks, setting };
     },

@@ -1,4 +1,4 @@
-import { LUNCH_STARTS, readClock, stopsBehind, type Place, type VisitWish } from '@walkday/core';
+import { readClock, stopsBehind, type Place, type VisitWish } from '@walkday/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -79,7 +79,7 @@ export function VisitSheet({ trip, edits, place, visit, onStory, onClose }: Visi
       <Text variant="detail" color="muted" style={styles.facts}>
         {place
           ? joinFacts(t(`common.kind.${place.kind}`), formatHoursOn(place, trip.date))
-          : t('plan.stop.lunchHint', LUNCH_STARTS)}
+          : t('plan.stop.lunchHint')}
       </Text>
       <VisitLength minutes={visitMinutes} onChange={setVisitMinutes} />
       <View style={styles.row}>

@@ -24,7 +24,7 @@ export const LegRow = memo(function Leg({ text, dashed, faint }: LegRowProps) {
           <View key={dash} style={[styles.line, faint && styles.faint]} />
         ))}
       </View>
-      <Text testID="plan-leg" variant="caption" color="muted" style={styles.text}>
+      <Text testID="plan-leg" variant="caption" color="muted" maxScale={1.6} style={styles.text}>
         {text}
       </Text>
     </View>

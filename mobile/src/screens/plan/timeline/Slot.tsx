@@ -1,10 +1,8 @@
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { durations, easing } from '../../../theme';
-import type { DragControls } from './useStopDrag';
-
-export const GLIDE = { duration: durations.tab, easing };
+import { shallowEqual } from 'react-redux';
+import { GLIDE, type DragControls } from './useStopDrag';
 
 interface SlotProps {
   rowKey: string;
@@ -14,8 +12,15 @@ interface SlotProps {
   raised: boolean;
   drag: DragControls;
   onHeight: (rowKey: string, height: number) => void;
-  children: ReactNode;
+  children: ReactElement;
 }
+
+/** A row's element is made anew at each step of a drag, mostly with the same props. */
+const isSameSlot = (
+  { children: row, ...slot }: SlotProps,
+  { children: newRow, ...newSlot }: SlotProps,
+) =>
+  shallowEqual(slot, newSlot) && row.type === newRow.type && shallowEqual(row.props, newRow.props);
 
 /**
  * Holds one row at `top`. Rows are placed by transform alone, so a drop changes no layout and can't
@@ -41,7 +46,7 @@ export const Slot = memo(function RowSlot(props: SlotProps) {
       {children}
     </Animated.View>
   );
-});
+}, isSameSlot);
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', top: 0, left: 0, right: 0 },

@@ -1,4 +1,4 @@
-import type { Clock, Place } from '@walkday/core';
+import type { Place } from '@walkday/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
@@ -9,7 +9,8 @@ import { titleOf } from '../wording';
 import { ClockCell } from './ClockCell';
 import { COLUMN_GAP, RAIL_WIDTH, ROW_INSET } from './columns';
 import { DragHandle } from './DragHandle';
-import { StopPin, type PinTone } from './StopPin';
+import type { StopLook } from './stopLook';
+import { StopPin } from './StopPin';
 import type { DragControls } from './useStopDrag';
 
 export const STOP_HEIGHT = RAIL_WIDTH + 2 * spacing.xs;
@@ -18,15 +19,7 @@ const KEY_PREFIX = 'stop:';
 export const stopKey = (placeId: string | null): string => KEY_PREFIX + (placeId ?? '');
 export const placeIdOfKey = (key: string): string | null => key.slice(KEY_PREFIX.length) || null;
 
-/** Plain values, so that a step of a drag redraws only the rows whose words change. */
-interface StopRowProps {
-  place: Place | null;
-  number: number | null;
-  tone: PinTone;
-  clock: Clock;
-  details: string;
-  /** One to a line. */
-  warnings: string;
+interface StopRowProps extends StopLook {
   /** What the move costs, while this row is being dragged. */
   cost: string | null;
   /** Null for a stop that can't move. */

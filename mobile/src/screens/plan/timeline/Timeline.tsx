@@ -3,24 +3,22 @@ import {
   timelineOf,
   type Place,
   type Timeline as TimelineView,
-  type TimelineStop,
   type Trip,
   type TripFix,
   type WalkTimes,
 } from '@walkday/core';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { withTiming } from 'react-native-reanimated';
 import { colors, radii } from '../../../theme';
 import type { PlanEdits } from '../usePlanEdits';
-import { visitText, walkingCostText, warningText } from '../wording';
+import { walkingCostText } from '../wording';
 import { ROW_INSET } from './columns';
 import { LegRow } from './LegRow';
 import { rowsOf, type Row } from './rows';
-import { GLIDE, Slot } from './Slot';
+import { Slot } from './Slot';
 import { StartRow } from './StartRow';
-import type { PinTone } from './StopPin';
+import { lookOf } from './stopLook';
 import { placeIdOfKey, stopKey, StopRow } from './StopRow';
 import { SunsetRow } from './SunsetRow';
 import type { Scroller } from './useAutoScroll';
@@ -50,16 +48,16 @@ export function Timeline(props: TimelineProps) {
   const { t } = useTranslation();
   // Routed times may arrive during a drag. They wait, so that no row moves under the finger.
   const [trip, setTrip] = useState(props.trip);
-  const onDrop = useCallback(
-    ({ key, steps }: Drag) => steps !== 0 && edits.move(placeIdOfKey(key), steps, trip),
-    [edits, trip],
-  );
-  const { drag, controls } = useStopDrag(scroller, onDrop);
+  const { drag, dropped, controls } = useStopDrag(scroller, ({ key, steps }) => {
+    if (steps !== 0) {
+      edits.move(placeIdOfKey(key), steps, trip);
+    }
+  });
   if (!drag && trip !== props.trip) {
     setTrip(props.trip);
   }
   const timeline = useMemo(() => timelineOf(trip), [trip]);
-  const isDragging = drag !== null;
+  const isDragging = drag !== undefined;
   useEffect(() => onDragging(isDragging), [isDragging, onDragging]);
 
   const shown = useMemo(
@@ -71,50 +69,24 @@ export function Timeline(props: TimelineProps) {
   const { boxes, height, isMeasured, onHeight } = useRowLayout(rows);
 
   const isOver = trip.state === 'completed';
-  const movable = isOver ? [] : timeline.stops.filter(stop => !stop.isBehind);
-  const lastHeld = useRef<string | null>(null);
   useEffect(() => {
-    const { berths, heldKey, heldTop } = controls;
-    if (drag) {
-      lastHeld.current = drag.key;
-      return;
-    }
-    const keys = movable.map(({ stop }) => stopKey(stop.placeId));
-    berths.set(keys.map(key => ({ key, ...boxes.get(key)! })));
-    if (lastHeld.current) {
-      const home = boxes.get(lastHeld.current)?.top ?? 0;
-      lastHeld.current = null;
-      heldTop.set(
-        withTiming(home, GLIDE, landed => {
-          if (landed) {
-            heldKey.set(null);
-          }
-        }),
-      );
+    if (!drag) {
+      const movable = rows.filter(row => row.kind === 'stop' && !row.stop.isBehind);
+      controls.berths.set(movable.map(({ key }) => ({ key, ...boxes.get(key)! })));
     }
   });
+  const landing = dropped && (boxes.get(dropped.key)?.top ?? 0);
+  useEffect(() => {
+    if (landing !== undefined) {
+      controls.land(landing);
+    }
+  }, [controls, dropped, landing]);
 
   const wasMeasured = useRef(false);
   useEffect(() => {
     wasMeasured.current = isMeasured;
   }, [isMeasured]);
 
-  const toneOf = ({ stop, place, number }: TimelineStop): PinTone => {
-    if (stop.arrivedAt) {
-      return 'visited';
-    }
-    if (stop.skipped || isOver) {
-      return 'missed';
-    }
-    return place?.kind === 'viewpoint' && number === shown.totals.places ? 'finale' : 'ahead';
-  };
-  const detailsOf = (stop: TimelineStop, tone: PinTone) => {
-    if (!stop.place || tone === 'ahead' || tone === 'finale') {
-      return visitText(stop);
-    }
-    const missed = stop.stop.skipped ? 'skipped' : 'notVisited';
-    return t(`plan.timeline.${tone === 'visited' ? tone : missed}`);
-  };
   const cost = walkingCostText(shown.totals.walkMinutes - timeline.totals.walkMinutes);
 
   const contentOf = (row: Row) => {
@@ -134,25 +106,17 @@ export function Timeline(props: TimelineProps) {
         );
       case 'leg':
         return <LegRow text={row.text} dashed={row.dashed} faint={row.faint} />;
-      case 'stop': {
-        const { place, number, arrival, warnings, isBehind } = row.stop;
-        const tone = toneOf(row.stop);
+      case 'stop':
         return (
           <StopRow
-            place={place}
-            number={number}
-            tone={tone}
-            clock={tone === 'missed' ? '' : arrival.clock}
-            details={detailsOf(row.stop, tone)}
-            warnings={isOver ? '' : warnings.map(one => warningText(one, shown.dayEnd)).join('\n')}
+            {...lookOf(row.stop, shown, trip)}
             cost={drag?.key === row.key ? cost : null}
-            drag={isOver || isBehind ? null : controls}
+            drag={isOver || row.stop.isBehind ? null : controls}
             onPress={props.onOpenStop}
             onStory={props.onStory}
             onMove={edits.move}
           />
         );
-      }
     }
   };
 

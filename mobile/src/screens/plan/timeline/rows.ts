@@ -34,16 +34,23 @@ export function rowsOf(timeline: Timeline, state: Trip['state']): Row[] {
     dashed,
     faint,
   });
+  const sunsetAt = timeline.start.at >= timeline.dayEnd.at ? -1 : sunsetIndex;
   const visits = stops.flatMap((stop, index): Row[] => [
-    ...(index === sunsetIndex ? [sunset] : []),
-    leg(`leg:${index}`, legText(stop.stop), stop.stop.legEstimated, isOver || stop.isBehind),
+    ...(index === sunsetAt ? [sunset] : []),
+    leg(
+      `leg:${index}`,
+      legText(stop.stop),
+      stop.stop.legEstimated || !stop.place,
+      isOver || stop.isBehind,
+    ),
     { kind: 'stop', key: stopKey(stop.stop.placeId), usualHeight: STOP_HEIGHT, stop },
   ]);
   const finish = stops.length > 0 && !isOver ? finishText(timeline) : '';
   return [
+    ...(sunsetAt < 0 ? [sunset] : []),
     { kind: 'start', key: 'start', usualHeight: sizes.target },
     ...visits,
-    leg('finish', finish, true, true),
-    ...(sunsetIndex >= stops.length ? [sunset] : []),
+    ...(stops.length > 0 || sunsetAt >= 0 ? [leg('finish', finish, true, true)] : []),
+    ...(sunsetAt >= stops.length ? [sunset] : []),
   ];
 }

@@ -1,8 +1,16 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp, useFrameCallback, useSharedValue, type FrameInfo } from 'react-native-reanimated';
+import {
+  clamp,
+  useFrameCallback,
+  useSharedValue,
+  withTiming,
+  type FrameInfo,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { tick } from '../../../device/haptics';
+import { useLatest } from '../../../hooks/useLatest';
+import { durations, easing } from '../../../theme';
 import type { Scroller } from './useAutoScroll';
 
 /** Where a stop that can move lay when the drag began. */
@@ -26,6 +34,8 @@ interface Grip {
   origin: number;
 }
 
+export const GLIDE = { duration: durations.tab, easing };
+
 /** Less than a scroll view needs, so the handle always wins. */
 const DRAG_SLOP = 2;
 /** How far a row can be pulled beyond the first and the last. */
@@ -41,7 +51,9 @@ function nearestBerth(berths: Berth[], middle: number): number {
 
 /** Dragging a stop. The row follows the finger on the UI thread; React hears only of a new position. */
 export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
-  const [drag, setDrag] = useState<Drag | null>(null);
+  // Each drop is a new object, so that even a drag too brief to be rendered ends in a landing.
+  const [{ drag, dropped }, setState] = useState<{ drag?: Drag; dropped?: { key: string } }>({});
+  const latestOnDrop = useLatest(onDrop);
   const berths = useSharedValue<Berth[]>([]);
   const grip = useSharedValue<Grip | null>(null);
   const fingerY = useSharedValue(0);
@@ -53,11 +65,11 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
   const { controls, onFrame } = useMemo(() => {
     const hover = (key: string, by: number) => {
       tick();
-      setDrag({ key, steps: by });
+      setState({ drag: { key, steps: by } });
     };
     const drop = (key: string, by: number) => {
-      setDrag(null);
-      onDrop({ key, steps: by });
+      setState({ dropped: { key } });
+      latestOnDrop.current({ key, steps: by });
     };
     /** Moves the row to the finger, first scrolling for `elapsedMs` if that is near an edge. */
     const follow = (elapsedMs: number) => {
@@ -119,20 +131,41 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
             scheduleOnRN(drop, key, completed ? steps.get() : 0);
           }
         });
+    /** Glides the dropped row to `top`, and hands it back to its slot. */
+    const land = (top: number) =>
+      heldTop.set(
+        withTiming(top, GLIDE, landed => {
+          if (landed && !grip.get()) {
+            heldKey.set(null);
+          }
+        }),
+      );
     return {
-      controls: { gestureFor, berths, heldKey, heldTop },
+      controls: { gestureFor, land, berths, heldKey, heldTop },
       onFrame: (frame: FrameInfo) => {
         'worklet';
         follow(frame.timeSincePreviousFrame ?? 0);
       },
     };
-  }, [berths, fingerY, grip, heldKey, heldTop, measure, offset, onDrop, release, step, steps]);
+  }, [
+    berths,
+    fingerY,
+    grip,
+    heldKey,
+    heldTop,
+    latestOnDrop,
+    measure,
+    offset,
+    release,
+    step,
+    steps,
+  ]);
 
   const frames = useFrameCallback(onFrame, false);
-  const isDragging = drag !== null;
+  const isDragging = drag !== undefined;
   useEffect(() => frames.setActive(isDragging), [frames, isDragging]);
 
-  return { drag, controls };
+  return { drag, dropped, controls };
 }
 
 export type DragControls = ReturnType<typeof useStopDrag>['controls'];
