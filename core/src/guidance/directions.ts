@@ -49,7 +49,7 @@ export type Guidance =
 const PAST_TURN_METERS = 8;
 const CLOSE_TURNS_METERS = 30;
 const LOOK_BEHIND_METERS = 5;
-const LOOK_AHEAD_METERS = 20;
+const LOOK_AHEAD_METERS = 35;
 const LATE_MINUTES = 15;
 
 function nextTurn({ maneuvers, tracking }: GuidedLeg): Turn | null {

@@ -8,6 +8,8 @@ const CELL_METERS = 80;
 const SAMPLE_METERS = 2 * (CELL_METERS - SEARCH_RADIUS_METERS);
 /** Far finer than a phone can tell, and coarser than a polyline's rounding. */
 const SIMPLIFY_METERS = 1.5;
+/** Simplifying is quadratic at worst, so it takes a long line in pieces. */
+const MAX_SPAN_POINTS = 128;
 
 interface Corner extends LatLon, PlanePoint {
   /** Metres from the start, measured on the full line as its maneuvers are. */
@@ -38,8 +40,12 @@ const cellOf = (x: number, y: number) =>
 
 /** Douglas–Peucker, comparing points at equal distances along, so that a doubling back survives. */
 function simplified(points: Corner[]): Corner[] {
-  const isKept = points.map((_point, index) => index === 0 || index === points.length - 1);
-  const spans: [number, number][] = [[0, points.length - 1]];
+  const end = points.length - 1;
+  const isKept = points.map((_point, index) => index % MAX_SPAN_POINTS === 0 || index === end);
+  const spans: [number, number][] = [];
+  for (let first = 0; first < end; first += MAX_SPAN_POINTS) {
+    spans.push([first, Math.min(end, first + MAX_SPAN_POINTS)]);
+  }
   for (let span = spans.pop(); span; span = spans.pop()) {
     const [first, last] = span;
     const [from, to] = [points[first]!, points[last]!];
@@ -93,7 +99,8 @@ export function lineOf(polyline: string): Line | null {
   const corners = simplified(
     points.map((point, index) => {
       along += distanceMeters(points[index - 1] ?? point, point);
-      return { ...point, ...toPlane(point, points[0]!), along };
+      const { x, y } = toPlane(point, points[0]!);
+      return { lat: point.lat, lon: point.lon, x, y, along };
     }),
   );
   return { corners, cells: gridOf(corners), length: along };

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { tripThrough } from '../../../core/test/walks';
-import { findBuiltInCity, loadStarterDeck, placeInTrip } from '../../../core/src';
-import { button, openTab, press, restartWith } from './app';
+import { findBuiltInCity, placeFromStarter, placeInTrip } from '@walkday/core';
+import newYorkDeck from '../../../core/data/decks/new-york.json';
+import { button, press, restartWith } from './app';
+import { part, reopenPlan, savedTrip } from './plan';
 
 export const SUBSCRIBED = {
   'entitlement/current': {
@@ -12,28 +13,35 @@ export const SUBSCRIBED = {
   },
 };
 
-/** A saved trip through a built-in city's places, named by title, with every leg estimated. */
-export async function savedTrip(
-  cityId: string,
-  titles: string[],
-  start?: { lat: number; lon: number },
-) {
-  const deck = await loadStarterDeck(cityId);
-  const places = titles.map(title => deck.find(place => place.title === title));
-  return tripThrough(places, { city: findBuiltInCity(cityId), start });
-}
+/** 09:00 in New York. */
+export const NEW_YORK_MORNING = new Date('2027-01-06T14:00:00Z');
+
+export const NO_STREETS = process.env.REFERENCE_DATA
+  ? ''
+  : 'Needs the street extracts in REFERENCE_DATA, which is not set';
 
 export const placesOf = trip => trip.stops.map(stop => placeInTrip(trip, stop.placeId));
 
-/** Starts the app with the trip stored, and opens its Day Plan. */
-export async function openSavedTrip(page: Page, trip, records = {}) {
+/** Stores a trip with any other records, opens it and presses Go. */
+export async function goOn(page: Page, trip, records = {}) {
   await restartWith(page, { [`trip/${trip.id}`]: trip, ...records });
-  await openFromTrips(page, trip);
+  await reopenPlan(page, trip.name);
+  await press(page, 'Go');
+  await expect(nextStop(page)).toBeVisible();
 }
 
-export async function openFromTrips(page: Page, trip) {
-  await openTab(page, 'Trips');
-  await button(page, new RegExp(`^${trip.name}`)).click();
+/** Four sights of Lower Manhattan from Bowling Green, saved with estimated legs. */
+export function manhattanTrip() {
+  const titles = ['Trinity Church', 'Federal Hall', "St Paul's Chapel", 'The Oculus'];
+  const deck = newYorkDeck.map(record => placeFromStarter('new-york', record));
+  return savedTrip(
+    deck.filter(place => titles.includes(place.title)),
+    {
+      name: 'A day in New York',
+      city: findBuiltInCity('new-york'),
+      start: { kind: 'chosen', lat: 40.7046, lon: -74.0139 },
+    },
+  );
 }
 
 /** Every record on the device, by key. */
@@ -63,28 +71,26 @@ export async function allowLocationAt(page: Page, point) {
 
 /** Moves the phone and waits until the page has the fix, since a browser drops fixes that pile up. */
 export async function stepTo(page: Page, point) {
+  const watch = await page.evaluateHandle(latitude => {
+    const delivered = new Promise(resolve => {
+      const id = navigator.geolocation.watchPosition(({ coords }) => {
+        if (coords.latitude === latitude) {
+          navigator.geolocation.clearWatch(id);
+          setTimeout(resolve);
+        }
+      });
+    });
+    return { delivered };
+  }, point.lat);
   await standAt(page, point);
-  await page.evaluate(
-    latitude =>
-      new Promise(resolve => {
-        const watch = navigator.geolocation.watchPosition(({ coords }) => {
-          if (coords.latitude === latitude) {
-            navigator.geolocation.clearWatch(watch);
-            setTimeout(resolve);
-          }
-        });
-      }),
-    point.lat,
-  );
+  await watch.evaluate(({ delivered }) => delivered);
 }
 
-const visible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-
 /** Its `data-stops`, `data-layers` and `data-pitch` say what the renderer drew. */
-export const map = (page: Page) => visible(page, 'map');
-export const cue = (page: Page) => visible(page, 'cue');
-export const nextStop = (page: Page) => visible(page, 'next-stop');
-export const arrival = (page: Page) => visible(page, 'arrival');
+export const map = (page: Page) => part(page, 'map');
+export const cue = (page: Page) => part(page, 'cue');
+export const nextStop = (page: Page) => part(page, 'next-stop');
+export const arrival = (page: Page) => part(page, 'arrival');
 
 /** From the Navigation screen to the recap, whether or not stops are left. */
 export async function endDay(page: Page) {
@@ -95,3 +101,18 @@ export async function endDay(page: Page) {
     await press(page, 'End and see recap');
   }
 }
+
+/** The trip as it is stored once every leg has its line. */
+export async function routedTrip(page: Page, id: string) {
+  const estimatedLegs = async () => (await storedTrip(page, id))?.stops.filter(stop => stop.legEstimated);
+  await expect.poll(estimatedLegs).toEqual([]);
+  return storedTrip(page, id);
+}
+
+/** Answers the app's request for its map style. */
+export const serveStyle = (page: Page, style: unknown, provider = 'custom') =>
+  page.route('**/map/style', route => route.fulfill({ json: { style, provider } }));
+
+/** Drawing a map takes a software renderer a while on a busy machine. */
+export const expectDrawn = (page: Page, what: 'stops' | 'layers' | 'pitch', value: string | RegExp) =>
+  expect(map(page)).toHaveAttribute(`data-${what}`, value, { timeout: 60_000 });

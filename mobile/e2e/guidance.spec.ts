@@ -1,0 +1,139 @@
+import { offset } from '../../core/test/walks';
+import { button, expectAccessible, goOffline, press, restartWith, text } from './support/app';
+import {
+  allowLocationAt,
+  arrival,
+  cue,
+  endDay,
+  expectDrawn,
+  goOn,
+  nextStop,
+  placesOf,
+  serveStyle,
+  stepTo,
+  storedTrip,
+  SUBSCRIBED,
+} from './support/guidance';
+import { part, reopenPlan, romeTrip } from './support/plan';
+import { expect, test } from './support/test';
+
+// Rome is outside the walking graph, so these legs are estimates with or without reference data.
+const trip = romeTrip(['Pantheon', 'Piazza Navona', 'Colosseum', 'Janiculum Terrace']);
+const places = placesOf(trip);
+const PAYWALL = 'Keep the guidance going';
+
+test.describe.configure({ timeout: 180_000 });
+
+test('acceptance 7: free navigation stops at stop 2', async ({ page }) => {
+  await allowLocationAt(page, trip.start);
+  await goOn(page, trip);
+  await expect(cue(page)).toContainText(/Head .*A straight line/);
+  await expectAccessible(page);
+
+  await stepTo(page, offset(30, 0, places[0]));
+  await expect(arrival(page)).toContainText(places[0].title);
+  await expectAccessible(page);
+  await press(page, 'Continue');
+  await expect(nextStop(page)).toContainText('Stop 2 of 4');
+
+  // The alert gives way to the Paywall by itself, so the clock is held while it is read.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await page.context().setGeolocation({ latitude: places[1].lat, longitude: places[1].lon });
+  await expect(arrival(page)).toContainText(places[1].title);
+  await expect(text(page, PAYWALL)).toBeHidden();
+  await page.clock.resume();
+  await expect(text(page, PAYWALL)).toBeVisible();
+
+  await press(page, 'Close');
+  await expect(text(page, 'Guidance ends at stop 2')).toBeVisible();
+  await stepTo(page, places[2]);
+  await expectDrawn(page, 'stops', '1 2 3 4');
+  await expect(cue(page)).toBeHidden();
+  await expect(nextStop(page)).toContainText('Stop 3 of 4');
+  expect((await storedTrip(page, trip.id)).stops.map(stop => stop.arrivedAt !== null)).toEqual([true, true, false, false]);
+  await expectAccessible(page);
+
+  await stepTo(page, offset(0, -60, places[1]));
+  await press(page, 'Unlock guidance');
+  await press(page, 'Subscribe');
+  await expect(cue(page)).toBeVisible();
+  await expect(nextStop(page)).toContainText(places[2].title);
+});
+
+test('acceptance 10: with location denied, the static route and the prompt appear', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await goOn(page, trip);
+  await expect(text(page, 'Enable location for live guidance')).toBeVisible();
+  await expectDrawn(page, 'stops', '1 2 3 4');
+  await expectDrawn(page, 'layers', /walk-estimated/);
+  await expectAccessible(page);
+  await press(page, 'Open settings');
+  await expect(text(page, /browser’s settings/)).toBeVisible();
+
+  await allowLocationAt(page, trip.start);
+  await press(page, 'Try again');
+  await expect(cue(page)).toBeVisible();
+});
+
+test('the map draws when the connection went before it was ever opened', async ({ page, context }) => {
+  await allowLocationAt(page, trip.start);
+  await restartWith(page, { [`trip/${trip.id}`]: trip });
+  await reopenPlan(page, trip.name);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await press(page, 'Go');
+  await press(page, 'Show the whole route');
+  await expectDrawn(page, 'stops', '1 2 3 4');
+  await expectDrawn(page, 'layers', /walk-walker/);
+});
+
+test('a style that fails to load leaves the route on a plain background', async ({ page, context, baseURL }) => {
+  await context.grantPermissions([]);
+  await serveStyle(page, `${baseURL}/map/no-such-style.json`);
+  await goOn(page, trip);
+  await expectDrawn(page, 'stops', '1 2 3 4');
+  await press(page, 'Back');
+  await expect(part(page, 'route-sketch')).toBeVisible();
+});
+
+test('closing the app mid-walk resumes at the same stop, and asks when that is near', async ({ page }) => {
+  await allowLocationAt(page, trip.start);
+  await goOn(page, trip, SUBSCRIBED);
+  await press(page, "I'm here");
+  await expect.poll(async () => (await storedTrip(page, trip.id)).guidedStopsUsed).toBe(1);
+
+  await goOffline(page);
+  await page.goto('about:blank');
+  await allowLocationAt(page, offset(70, 0, places[1]));
+  await page.goto('/');
+  await press(page, `Resume ${trip.name}`);
+  await expect(nextStop(page)).toContainText('Stop 2 of 4');
+  await expect(text(page, 'Did you reach it?')).toBeVisible();
+  await press(page, 'Yes');
+  await expect(arrival(page)).toContainText(places[1].title);
+});
+
+test('running late leads to the Day Plan, and End day to a recap with no way back', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-06T08:00:00Z');
+  await allowLocationAt(page, trip.start);
+  await goOn(page, trip);
+  await press(page, 'Skip');
+  await expect(nextStop(page)).toContainText('Stop 2 of 4');
+  await press(page, 'Undo');
+  await expect(nextStop(page)).toContainText('Stop 1 of 4');
+
+  await page.clock.setSystemTime('2027-01-06T09:00:00Z');
+  await press(page, /Running .* late/);
+  await expect(part(page, 'plan-sunset')).toBeVisible();
+  await press(page, 'Resume');
+  await expect(cue(page)).toBeVisible();
+  await expect(button(page, /Running .* late/)).toBeHidden();
+
+  await press(page, "I'm here");
+  await endDay(page);
+  await expect(text(page, 'Your day')).toBeVisible();
+  await press(page, 'Back');
+  await expect(part(page, 'plan-sunset')).toBeVisible();
+  await expect(page.getByTestId('next-stop')).toHaveCount(0);
+  expect((await storedTrip(page, trip.id)).state).toBe('completed');
+});

@@ -1,0 +1,167 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, NativeModules, Vibration } from 'react-native';
+import { openSettings, requestMultiple } from 'react-native-permissions';
+import { legThrough, NINE, offset } from '../../../../core/test/walks';
+import { fakeBackend } from '../../../test/fakeBackend';
+import { failLocation, isWatchingLocation, setLocationPermission } from '../../../test/fakeGeolocation';
+import { setStop } from '../../../test/fakeMapLibre';
+import { flushStorage, renderApp } from '../../../test/renderApp';
+import { NAVIGATION, renderWalk, setAppState, subscribe, walkTo } from '../../../test/walkHarness';
+
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const wait = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const isAwake = () => jest.mocked(activateKeepAwake).mock.calls.length > jest.mocked(deactivateKeepAwake).mock.calls.length;
+const tripIn = store => store.getState().trips.walk;
+const PROMPT = 'Enable location for live guidance';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NINE, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
+afterEach(() => jest.useRealTimers());
+
+test('Go asks for location, then the cue, the camera and the panel follow the walker', async () => {
+  setLocationPermission('denied', 'granted');
+  await renderWalk();
+  expect(requestMultiple).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Finding you…')).toBeOnTheScreen();
+  const map = screen.getByTestId('map');
+  fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  fireEvent(map, 'didFinishLoadingStyle');
+
+  await walkTo(0, 0);
+  await walkTo(4, 100);
+  expect(screen.getByTestId('cue')).toHaveTextContent(/200 mTurn right onto Via Uno/);
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/400 m · 6 min · arrive 09:06/);
+  expect(setStop).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 17, pitch: 60, bearing: 0 }));
+
+  setStop.mockClear();
+  fireEvent(map, 'regionWillChange', { nativeEvent: { userInteraction: true } });
+  await walkTo(0, 120);
+  expect(setStop).not.toHaveBeenCalled();
+  await press('Follow me');
+  expect(setStop).toHaveBeenCalledTimes(1);
+});
+
+test('an arrival vibrates once and lets the screen sleep until Continue', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate');
+  await renderWalk();
+  await walkTo(0, 0);
+  expect(isAwake()).toBe(true);
+  for (const east of [165, 150, 170, 155, 200]) {
+    await walkTo(east, 300);
+  }
+  expect(within(screen.getByTestId('arrival')).getByText('Place 1')).toBeOnTheScreen();
+  expect(vibrate).toHaveBeenCalledTimes(1);
+  expect(isAwake()).toBe(false);
+  await press('Continue');
+  expect(isAwake()).toBe(true);
+  expect(screen.getByTestId('cue')).toHaveTextContent(/400 mArrive at Place 2/);
+});
+
+test('the Paywall follows the alert at stop 2, and subscribing carries on from there', async () => {
+  const store = await renderWalk();
+  await press('Skip');
+  await walkTo(200, 700);
+  expect(screen.getByTestId('arrival')).toBeOnTheScreen();
+  expect(screen.queryByText('Keep the guidance going')).toBeNull();
+  await wait(4000);
+  expect(screen.getByText('Keep the guidance going')).toBeOnTheScreen();
+
+  await press('Close');
+  expect(screen.getByText('Guidance ends at stop 2')).toBeOnTheScreen();
+  expect(isWatchingLocation()).toBe(false);
+  await act(async () => subscribe(store));
+  await walkTo(200, 720);
+  expect(screen.getByTestId('cue')).toHaveTextContent(/380 mArrive at Place 3/);
+});
+
+test('location is watched only in front, and coming back near the stop asks about it', async () => {
+  const store = await renderWalk();
+  await walkTo(0, 0);
+  await setAppState('background');
+  expect(isWatchingLocation()).toBe(false);
+  await setAppState('active');
+  await walkTo(130, 300);
+  await press('Not yet');
+  expect(screen.getByTestId('cue')).toHaveTextContent(/70 m/);
+  expect(tripIn(store).guidedStopsUsed).toBe(0);
+  await press('Back');
+  expect(isWatchingLocation()).toBe(false);
+  expect(isAwake()).toBe(false);
+});
+
+test('a restart resumes at the same stop without asking for location again', async () => {
+  const store = await renderWalk();
+  await press("I'm here");
+  await flushStorage(store);
+  screen.unmount();
+  setLocationPermission('granted');
+  await renderApp({ route: NAVIGATION });
+  await walkTo(200, 400);
+  expect(screen.getByTestId('cue')).toHaveTextContent(/300 mArrive at Place 2/);
+  expect(requestMultiple).not.toHaveBeenCalled();
+});
+
+test('a new line is followed, and no position after the start is stored', async () => {
+  const newLine = legThrough([offset(-80, 100), offset(-80, 300), offset(200, 300)], [['right', 'Via Tre']]);
+  fakeBackend({ 'POST /route/walk': () => ({ data: { polyline: '', legs: [newLine] } }) });
+  const store = await renderWalk();
+  await walkTo(0, 0);
+  const atStart = tripIn(store);
+  for (let fix = 0; fix < 3; fix++) {
+    await wait(4000);
+    await walkTo(-80, 100);
+  }
+  expect(screen.getByTestId('cue')).toHaveTextContent(/Turn right onto Via Tre/);
+  expect(tripIn(store)).toBe(atStart);
+});
+
+describe('without location', () => {
+  test.each(['denied', 'blocked', 'unavailable'])('%s shows the route and the prompt', async status => {
+    setLocationPermission(status);
+    await renderWalk();
+    expect(screen.getByText(PROMPT)).toBeOnTheScreen();
+    const { features } = screen.getByTestId('walk-route').props.data;
+    expect(features.filter(({ properties }) => properties.shape === 'routed')).toHaveLength(4);
+    await press('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+    expect(isWatchingLocation()).toBe(false);
+  });
+
+  test('switched off shows the prompt until a fix comes, and a lost signal does not', async () => {
+    await renderWalk();
+    await walkTo(0, 0);
+    await act(async () => failLocation({ code: 2, message: 'Unable to retrieve location.' }));
+    expect(screen.getByTestId('cue')).toBeOnTheScreen();
+    await act(async () => failLocation({ code: 2, message: 'Location service is turned off' }));
+    expect(screen.getByText(PROMPT)).toBeOnTheScreen();
+    await walkTo(0, 10);
+    expect(screen.getByTestId('cue')).toBeOnTheScreen();
+  });
+});
+
+test('the compass points by the phone where it can, else by the direction of travel', async () => {
+  NativeModules.CompassHeading = { start: async () => true, stop: async () => undefined, addListener() {}, removeListeners() {} };
+  const needle = () => screen.UNSAFE_getAllByProps({ testID: 'compass-needle' })[0].props.transform;
+  await renderWalk();
+  await walkTo(0, 60);
+  await walkTo(0, 100);
+  expect(needle()).toBe('rotate(45)');
+  await act(async () => DeviceEventEmitter.emit('HeadingUpdated', { heading: 90, accuracy: 1 }));
+  expect(needle()).toBe('rotate(315)');
+  delete NativeModules.CompassHeading;
+});
+
+test('End day asks while stops are left, then completes the trip and opens the recap', async () => {
+  const store = await renderWalk();
+  await press("I'm here");
+  await press('End day');
+  expect(tripIn(store).state).toBe('active');
+  await press('End and see recap');
+  expect(tripIn(store).state).toBe('completed');
+  expect(screen.getByText('Your day')).toBeOnTheScreen();
+  expect(isWatchingLocation()).toBe(false);
+});
