@@ -105,6 +105,8 @@ describe('the free tier', () => {
     const twice = skipStop(once, 's2');
     expect(undoSkip(twice, 's1')).toBe(twice);
     expect(undoSkip(twice, 's2')).toEqual(once);
+    const retimed = carryOn(once, null, { now: NINE });
+    expect(stopsToReach(undoSkip(retimed, 's1'))).toHaveLength(4);
   });
 });
 

@@ -58,11 +58,18 @@ export const skipStop = (trip: Trip, placeId: string): Trip =>
 
 /** Takes back a skip, as long as no later stop has been settled since. */
 export function undoSkip(trip: Trip, placeId: string): Trip {
-  const last = trip.stops[stopsBehind(trip) - 1];
-  const stops = trip.stops.map(stop => (stop === last ? { ...stop, skipped: false } : stop));
-  const undone = { ...trip, stops, guidedStopsUsed: trip.guidedStopsUsed - 1 };
-  const isNextAgain = last?.skipped && stopsToReach(undone)[0]?.place.id === placeId;
-  return trip.state === 'active' && isNextAgain ? undone : trip;
+  const index = stopsBehind(trip) - 1;
+  const last = trip.stops[index];
+  if (trip.state !== 'active' || last?.placeId !== placeId || !last.skipped) {
+    return trip;
+  }
+  return {
+    ...trip,
+    stops: trip.stops.map(stop => (stop === last ? { ...stop, skipped: false } : stop)),
+    guidedStopsUsed: trip.guidedStopsUsed - 1,
+    // A re-timing made since the skip would keep the stop in the past.
+    resumed: trip.resumed && trip.resumed.stopsBehind <= index ? trip.resumed : null,
+  };
 }
 
 /** Go: the trip is under way, and starts from here and now. */

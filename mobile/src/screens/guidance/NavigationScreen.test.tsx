@@ -32,9 +32,9 @@ test('Go asks for location, then the cue, the camera and the panel follow the wa
   fireEvent(map, 'didFinishLoadingStyle');
 
   await walkTo(0, 0);
-  await walkTo(4, 100);
-  expect(screen.getByTestId('cue')).toHaveTextContent(/200 mTurn right onto Via Uno/);
-  expect(screen.getByTestId('next-stop')).toHaveTextContent(/400 m · 6 min · arrive 09:06/);
+  await walkTo(4, 90);
+  expect(screen.getByTestId('cue')).toHaveTextContent(/210 mTurn right onto Via Uno/);
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/410 m · 6 min · arrive 09:06/);
   expect(setStop).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 17, pitch: 60, bearing: 0 }));
 
   setStop.mockClear();
