@@ -50,7 +50,12 @@ test('acceptance 7: free navigation stops at stop 2', async ({ page }) => {
   await expectDrawn(page, 'stops', '1 2 3 4');
   await expect(cue(page)).toBeHidden();
   await expect(nextStop(page)).toContainText('Stop 3 of 4');
-  expect((await storedTrip(page, trip.id)).stops.map(stop => stop.arrivedAt !== null)).toEqual([true, true, false, false]);
+  expect((await storedTrip(page, trip.id)).stops.map(stop => stop.arrivedAt !== null)).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
   await expectAccessible(page);
 
   await stepTo(page, offset(0, -60, places[1]));
@@ -60,7 +65,10 @@ test('acceptance 7: free navigation stops at stop 2', async ({ page }) => {
   await expect(nextStop(page)).toContainText(places[2].title);
 });
 
-test('acceptance 10: with location denied, the static route and the prompt appear', async ({ page, context }) => {
+test('acceptance 10: with location denied, the static route and the prompt appear', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions([]);
   await goOn(page, trip);
   await expect(text(page, 'Enable location for live guidance')).toBeVisible();
@@ -75,7 +83,10 @@ test('acceptance 10: with location denied, the static route and the prompt appea
   await expect(cue(page)).toBeVisible();
 });
 
-test('the map draws when the connection went before it was ever opened', async ({ page, context }) => {
+test('the map draws when the connection went before it was ever opened', async ({
+  page,
+  context,
+}) => {
   await allowLocationAt(page, trip.start);
   await restartWith(page, { [`trip/${trip.id}`]: trip });
   await reopenPlan(page, trip.name);
@@ -87,7 +98,11 @@ test('the map draws when the connection went before it was ever opened', async (
   await expectDrawn(page, 'layers', /walk-walker/);
 });
 
-test('a style that fails to load leaves the route on a plain background', async ({ page, context, baseURL }) => {
+test('a style that fails to load leaves the route on a plain background', async ({
+  page,
+  context,
+  baseURL,
+}) => {
   await context.grantPermissions([]);
   await serveStyle(page, `${baseURL}/map/no-such-style.json`);
   await goOn(page, trip);
@@ -96,7 +111,9 @@ test('a style that fails to load leaves the route on a plain background', async 
   await expect(part(page, 'route-sketch')).toBeVisible();
 });
 
-test('closing the app mid-walk resumes at the same stop, and asks when that is near', async ({ page }) => {
+test('closing the app mid-walk resumes at the same stop, and asks when that is near', async ({
+  page,
+}) => {
   await allowLocationAt(page, trip.start);
   await goOn(page, trip, SUBSCRIBED);
   await press(page, "I'm here");
@@ -113,7 +130,9 @@ test('closing the app mid-walk resumes at the same stop, and asks when that is n
   await expect(arrival(page)).toContainText(places[1].title);
 });
 
-test('running late leads to the Day Plan, and End day to a recap with no way back', async ({ page }) => {
+test('running late leads to the Day Plan, and End day to a recap with no way back', async ({
+  page,
+}) => {
   await page.clock.setSystemTime('2027-01-06T08:00:00Z');
   await allowLocationAt(page, trip.start);
   await goOn(page, trip);

@@ -31,7 +31,9 @@ test.beforeEach(({ page }) => page.clock.setSystemTime(NEW_YORK_MORNING));
 const trip = manhattanTrip();
 const READY = 'Ready offline, with every turn';
 
-test('acceptance 8: a saved trip opens offline with its plan, stops and route line', async ({ page }) => {
+test('acceptance 8: a saved trip opens offline with its plan, stops and route line', async ({
+  page,
+}) => {
   await openPlan(page, trip);
   await expect(text(page, READY)).toBeVisible();
   await routedTrip(page, trip.id);
@@ -61,7 +63,9 @@ test('estimated legs are routed when the connection returns', async ({ page }) =
   await expect(stopTitles(page)).toHaveText(placesOf(trip).map(place => place.title));
 });
 
-test('a day planned in Lower Manhattan and walked with noisy GPS gives its turns and arrivals in order', async ({ page }) => {
+test('a day planned in Lower Manhattan and walked with noisy GPS gives its turns and arrivals in order', async ({
+  page,
+}) => {
   const here = { lat: 40.70462, lon: -74.01393 };
   const matrices: string[] = [];
   await page.route('**/route/matrix', route => {
@@ -93,11 +97,15 @@ test('a day planned in Lower Manhattan and walked with noisy GPS gives its turns
     await expect(arrival(page)).toContainText(place.title);
 
     // Clear of any corner, the cue must be the very next maneuver of the stored line.
-    const clear = seen.filter(({ along }) => stop.maneuvers.every(({ atMeters }) => Math.abs(atMeters - along) > 22));
+    const clear = seen.filter(({ along }) =>
+      stop.maneuvers.every(({ atMeters }) => Math.abs(atMeters - along) > 22),
+    );
     expect(clear.length).toBeGreaterThan(0);
     for (const { along, words } of clear) {
-      const { kind, street, instruction } = stop.maneuvers.find(({ atMeters }) => atMeters > along) ?? {};
-      const expected = kind === 'arrive' ? `Arrive at ${place.title}` : street || instruction?.slice(0, -1);
+      const { kind, street, instruction } =
+        stop.maneuvers.find(({ atMeters }) => atMeters > along) ?? {};
+      const expected =
+        kind === 'arrive' ? `Arrive at ${place.title}` : street || instruction?.slice(0, -1);
       expect(words, `${Math.round(along)} m along leg ${index + 1}`).toContain(expected ?? 'Head');
     }
     if (index < planned.stops.length - 1) {

@@ -20,7 +20,12 @@ export const savedWalk = () => ({
 
 export const subscribe = store =>
   store.dispatch(
-    entitlementChecked({ pro: true, plan: 'annual', expiresAt: null, checkedAt: new Date(NINE).toISOString() }),
+    entitlementChecked({
+      pro: true,
+      plan: 'annual',
+      expiresAt: null,
+      checkedAt: new Date(NINE).toISOString(),
+    }),
   );
 
 /** Presses Go on `trip` and shows the Navigation screen. */

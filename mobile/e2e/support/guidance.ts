@@ -104,7 +104,8 @@ export async function endDay(page: Page) {
 
 /** The trip as it is stored once every leg has its line. */
 export async function routedTrip(page: Page, id: string) {
-  const estimatedLegs = async () => (await storedTrip(page, id))?.stops.filter(stop => stop.legEstimated);
+  const estimatedLegs = async () =>
+    (await storedTrip(page, id))?.stops.filter(stop => stop.legEstimated);
   await expect.poll(estimatedLegs).toEqual([]);
   return storedTrip(page, id);
 }
@@ -114,5 +115,8 @@ export const serveStyle = (page: Page, style: unknown, provider = 'custom') =>
   page.route('**/map/style', route => route.fulfill({ json: { style, provider } }));
 
 /** Drawing a map takes a software renderer a while on a busy machine. */
-export const expectDrawn = (page: Page, what: 'stops' | 'layers' | 'pitch', value: string | RegExp) =>
-  expect(map(page)).toHaveAttribute(`data-${what}`, value, { timeout: 60_000 });
+export const expectDrawn = (
+  page: Page,
+  what: 'stops' | 'layers' | 'pitch',
+  value: string | RegExp,
+) => expect(map(page)).toHaveAttribute(`data-${what}`, value, { timeout: 60_000 });

@@ -6,14 +6,23 @@ import { offset, tripThrough } from '../../../../core/test/walks';
 import { disconnectBackend, fakeBackend } from '../../../test/fakeBackend';
 import { flushStorage, launchStore } from '../../../test/renderApp';
 import { MAP_IMAGES } from '../../device/map/images';
-import { PLAIN_STYLE, ROUTE_LAYERS, ROUTE_SOURCE, WALKER_LAYERS, WALKER_SOURCE } from '../../device/map/layers';
+import {
+  PLAIN_STYLE,
+  ROUTE_LAYERS,
+  ROUTE_SOURCE,
+  WALKER_LAYERS,
+  WALKER_SOURCE,
+} from '../../device/map/layers';
 import '../../i18n';
 import { overviewOf } from './camera';
 import { RouteMap, RoutePreview } from '.';
 
-const trip = tripThrough(Array.from({ length: 12 }, (_, index) => makePlace(`p${index}`, offset(index * 50, 90))));
+const trip = tripThrough(
+  Array.from({ length: 12 }, (_, index) => makePlace(`p${index}`, offset(index * 50, 90))),
+);
 const STYLE = { version: 8, sources: {}, layers: [] };
-const serveMapbox = () => fakeBackend({ 'GET /map/style': () => ({ data: { style: STYLE, provider: 'mapbox' } }) });
+const serveMapbox = () =>
+  fakeBackend({ 'GET /map/style': () => ({ data: { style: STYLE, provider: 'mapbox' } }) });
 
 async function show(element) {
   const store = await launchStore();
@@ -25,7 +34,9 @@ async function show(element) {
 test('the layers are a valid style that needs no glyphs', () => {
   const empty = { type: 'geojson', data: { type: 'FeatureCollection', features: [] } };
   const sources = { [ROUTE_SOURCE]: empty, [WALKER_SOURCE]: empty };
-  expect(validateStyleMin({ version: 8, sources, layers: [...ROUTE_LAYERS, ...WALKER_LAYERS] })).toEqual([]);
+  expect(
+    validateStyleMin({ version: 8, sources, layers: [...ROUTE_LAYERS, ...WALKER_LAYERS] }),
+  ).toEqual([]);
   expect(JSON.stringify(ROUTE_LAYERS)).not.toContain('text-field');
 });
 
@@ -36,7 +47,11 @@ test('every stop is drawn from images that ship with the app', async () => {
     .props.data.features.map(feature => feature.properties)
     .filter(({ shape }) => shape === 'pin');
   expect(pins.filter(({ image }) => !(image in MAP_IMAGES))).toEqual([]);
-  expect(pins.filter(({ number }) => number === 12).map(({ image }) => image)).toEqual(['ahead', 'digit1', 'digit2']);
+  expect(pins.filter(({ number }) => number === 12).map(({ image }) => image)).toEqual([
+    'ahead',
+    'digit1',
+    'digit2',
+  ]);
 });
 
 test('Mapbox tiles carry their credits, and a style that fails gives way to the plain one', async () => {
@@ -69,7 +84,11 @@ test('a tap picks a point, also on a copy of the world beside the first', async 
 
 test('an overview spans the 180th meridian the short way, and leaves the map some room', () => {
   const points = [179.99, -179.99].map(lon => ({ lat: -16, lon }));
-  const { bounds, padding } = overviewOf(points, { width: 320, height: 400 }, { top: 250, bottom: 250 });
+  const { bounds, padding } = overviewOf(
+    points,
+    { width: 320, height: 400 },
+    { top: 250, bottom: 250 },
+  );
   expect(bounds[2] - bounds[0]).toBeCloseTo(0.02);
   expect(padding.top + padding.bottom).toBeLessThan(400);
 });

@@ -4,14 +4,21 @@ import { AppState, DeviceEventEmitter, NativeModules, Vibration } from 'react-na
 import { openSettings, requestMultiple } from 'react-native-permissions';
 import { legThrough, NINE, offset } from '../../../../core/test/walks';
 import { fakeBackend } from '../../../test/fakeBackend';
-import { failLocation, isWatchingLocation, setLocationPermission } from '../../../test/fakeGeolocation';
+import {
+  failLocation,
+  isWatchingLocation,
+  setLocationPermission,
+} from '../../../test/fakeGeolocation';
 import { setStop } from '../../../test/fakeMapLibre';
 import { flushStorage, renderApp } from '../../../test/renderApp';
 import { NAVIGATION, renderWalk, setAppState, subscribe, walkTo } from '../../../test/walkHarness';
 
-const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const wait = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const isAwake = () => jest.mocked(activateKeepAwake).mock.calls.length > jest.mocked(deactivateKeepAwake).mock.calls.length;
+const isAwake = () =>
+  jest.mocked(activateKeepAwake).mock.calls.length >
+  jest.mocked(deactivateKeepAwake).mock.calls.length;
 const tripIn = store => store.getState().trips.walk;
 const PROMPT = 'Enable location for live guidance';
 
@@ -35,7 +42,9 @@ test('Go asks for location, then the cue, the camera and the panel follow the wa
   await walkTo(4, 90);
   expect(screen.getByTestId('cue')).toHaveTextContent(/210 mTurn right onto Via Uno/);
   expect(screen.getByTestId('next-stop')).toHaveTextContent(/410 m · 6 min · arrive 09:06/);
-  expect(setStop).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 17, pitch: 60, bearing: 0 }));
+  expect(setStop).toHaveBeenLastCalledWith(
+    expect.objectContaining({ zoom: 17, pitch: 60, bearing: 0 }),
+  );
 
   setStop.mockClear();
   fireEvent(map, 'regionWillChange', { nativeEvent: { userInteraction: true } });
@@ -106,7 +115,10 @@ test('a restart resumes at the same stop without asking for location again', asy
 });
 
 test('a new line is followed, and no position after the start is stored', async () => {
-  const newLine = legThrough([offset(-80, 100), offset(-80, 300), offset(200, 300)], [['right', 'Via Tre']]);
+  const newLine = legThrough(
+    [offset(-80, 100), offset(-80, 300), offset(200, 300)],
+    [['right', 'Via Tre']],
+  );
   fakeBackend({ 'POST /route/walk': () => ({ data: { polyline: '', legs: [newLine] } }) });
   const store = await renderWalk();
   await walkTo(0, 0);
@@ -120,16 +132,19 @@ test('a new line is followed, and no position after the start is stored', async 
 });
 
 describe('without location', () => {
-  test.each(['denied', 'blocked', 'unavailable'])('%s shows the route and the prompt', async status => {
-    setLocationPermission(status);
-    await renderWalk();
-    expect(screen.getByText(PROMPT)).toBeOnTheScreen();
-    const { features } = screen.getByTestId('walk-route').props.data;
-    expect(features.filter(({ properties }) => properties.shape === 'routed')).toHaveLength(4);
-    await press('Open settings');
-    expect(openSettings).toHaveBeenCalled();
-    expect(isWatchingLocation()).toBe(false);
-  });
+  test.each(['denied', 'blocked', 'unavailable'])(
+    '%s shows the route and the prompt',
+    async status => {
+      setLocationPermission(status);
+      await renderWalk();
+      expect(screen.getByText(PROMPT)).toBeOnTheScreen();
+      const { features } = screen.getByTestId('walk-route').props.data;
+      expect(features.filter(({ properties }) => properties.shape === 'routed')).toHaveLength(4);
+      await press('Open settings');
+      expect(openSettings).toHaveBeenCalled();
+      expect(isWatchingLocation()).toBe(false);
+    },
+  );
 
   test('switched off shows the prompt until a fix comes, and a lost signal does not', async () => {
     await renderWalk();
@@ -144,7 +159,12 @@ describe('without location', () => {
 });
 
 test('the compass points by the phone where it can, else by the direction of travel', async () => {
-  NativeModules.CompassHeading = { start: async () => true, stop: async () => undefined, addListener() {}, removeListeners() {} };
+  NativeModules.CompassHeading = {
+    start: async () => true,
+    stop: async () => undefined,
+    addListener() {},
+    removeListeners() {},
+  };
   const needle = () => screen.UNSAFE_getAllByProps({ testID: 'compass-needle' })[0].props.transform;
   await renderWalk();
   await walkTo(0, 60);

@@ -28,7 +28,9 @@ function serveRouter(legOf = routedLeg) {
     'POST /route/matrix': ({ body: { coordinates } }) => {
       asked.matrix.push(coordinates);
       const table = key => coordinates.map(from => coordinates.map(to => legOf(from, to)[key]));
-      return { data: { minutes: table('minutes'), meters: table('meters'), estimated: table('estimated') } };
+      return {
+        data: { minutes: table('minutes'), meters: table('meters'), estimated: table('estimated') },
+      };
     },
   });
   return asked;
@@ -37,7 +39,9 @@ function serveRouter(legOf = routedLeg) {
 const tripIn = store => store.getState().trips.walk;
 const orderIn = store => tripIn(store).stops.map(stop => stop.placeId);
 const until = (store, readiness: string) =>
-  waitFor(() => expect(selectOfflineReadiness(store.getState(), tripIn(store))).toBe(readiness), { timeout: 20_000 });
+  waitFor(() => expect(selectOfflineReadiness(store.getState(), tripIn(store))).toBe(readiness), {
+    timeout: 20_000,
+  });
 
 test('a draft is planned again on routed times, in one change', async () => {
   serveRouter();
@@ -83,7 +87,9 @@ test('an edit made while the router is at work is kept, and routed too', async (
 });
 
 test("the traveller's position is in no matrix, and is sent only for the leg that starts there", async () => {
-  const asked = serveRouter((from, to) => (to.lat === FAR.lat ? estimateLeg(from, to) : routedLeg(from, to)));
+  const asked = serveRouter((from, to) =>
+    to.lat === FAR.lat ? estimateLeg(from, to) : routedLeg(from, to),
+  );
   const here = offset(55, 55);
   const start = { kind: 'position', ...here };
   const store = await launchStore();
