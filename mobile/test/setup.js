@@ -45,6 +45,10 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 beforeEach(() => require('./fakeGeolocation').resetGeolocation());
 
 // Picker, capture and sharing
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 beforeEach(async () => {
   await require('../src/device/keyValueStore').keyValueStore.clear();

@@ -38,7 +38,12 @@ export async function cameraPhoto(name: string, { time = '', offset = '', sidewa
         ...(time && { DateTimeOriginal: time }),
         ...(offset && { OffsetTimeOriginal: offset }),
       },
-      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '41/1 53/1 25/1' },
+      IFD3: {
+        GPSLatitudeRef: 'N',
+        GPSLatitude: '41/1 53/1 25/1',
+        GPSLongitudeRef: 'E',
+        GPSLongitude: '12/1 29/1 32/1',
+      },
     });
   return asFile(`${name}.jpg`, await photo.jpeg({ quality: 92 }).toBuffer());
 }

@@ -58,6 +58,10 @@ export function TripRecap({ trip }: { trip: Trip }) {
     setTicking(false);
     toTop();
   };
+  const startWriting = () => {
+    toTop();
+    setWriting(true);
+  };
   const startSharing = () => {
     toTop();
     share();
@@ -79,7 +83,7 @@ export function TripRecap({ trip }: { trip: Trip }) {
         variant="secondary"
         label={t('recap.edit')}
         disabled={step !== null}
-        onPress={() => setWriting(true)}
+        onPress={startWriting}
       />
       <Button
         label={step ? t(`recap.sharing.${step}`) : t('recap.share')}
@@ -145,6 +149,7 @@ export function TripRecap({ trip }: { trip: Trip }) {
               day={day}
               sources={card.photos.sources}
               width={width}
+              namesOnly={!layout}
               onTick={tick}
               onOpenPhoto={setOpenPhotoId}
             />

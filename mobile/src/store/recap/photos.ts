@@ -1,5 +1,6 @@
 import {
   addPhoto,
+  cityDate,
   hasPhoto,
   MAX_RECAP_PHOTOS,
   otherDayOf,
@@ -26,14 +27,15 @@ export interface ImportProgress {
 
 const ID_LENGTH = 20;
 
-/** Oldest first, and those with no time last. Each keeps a name to be reported by. */
-function inOrderTaken(photos: readonly PickedPhoto[], { city }: Trip) {
+/** The day's own photos lead, oldest first, so that one of them is the cover. */
+function inOrderTaken(photos: readonly PickedPhoto[], { city, date }: Trip) {
   return photos
-    .map((photo, index) => ({
-      photo,
-      name: photo.name ?? t('recap.adding.unnamed', { position: index + 1 }),
-      at: photoInstantOf(photo.takenAt, city.timezone) ?? Number.MAX_SAFE_INTEGER,
-    }))
+    .map((photo, index) => {
+      const at = photoInstantOf(photo.takenAt, city.timezone);
+      const isOfTheDay = at !== null && cityDate(at, city.timezone) === date;
+      const name = photo.name ?? t('recap.adding.unnamed', { position: index + 1 });
+      return { photo, name, at: isOfTheDay ? at : Number.MAX_SAFE_INTEGER };
+    })
     .sort((a, b) => a.at - b.at);
 }
 

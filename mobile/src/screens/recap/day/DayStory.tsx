@@ -16,12 +16,22 @@ interface DayStoryProps {
   day: RecapDay;
   sources: CardPhotos['sources'];
   width: number;
+  /** Leaves the stops' pictures out, so that a tick doesn't push the next box away. */
+  namesOnly: boolean;
   onTick: (placeId: string, wasThere: boolean) => void;
   onOpenPhoto: (id: string) => void;
 }
 
 /** The day in order: each stop with its picture and the traveller's, then the photos of no stop. */
-export function DayStory({ trip, day, sources, width, onTick, onOpenPhoto }: DayStoryProps) {
+export function DayStory({
+  trip,
+  day,
+  sources,
+  width,
+  namesOnly,
+  onTick,
+  onOpenPhoto,
+}: DayStoryProps) {
   const { t } = useTranslation();
   const { photos } = trip.recap;
   const sideIn = (room: number) => Math.floor((room - GAP * (COLUMNS - 1)) / COLUMNS);
@@ -60,10 +70,12 @@ export function DayStory({ trip, day, sources, width, onTick, onOpenPhoto }: Day
               stop={stop}
               isLast={index === day.stops.length - 1}
               onTick={wasThere => onTick(stop.place.id, wasThere)}>
-              <View style={styles.grid}>
-                <PlacePicture place={stop.place} style={[styles.picture, size]} />
-                {tiles}
-              </View>
+              {!namesOnly && (
+                <View style={styles.grid}>
+                  <PlacePicture place={stop.place} style={[styles.picture, size]} />
+                  {tiles}
+                </View>
+              )}
             </StopEntry>
           );
         })}

@@ -18,7 +18,7 @@ interface PhotoTileProps {
   onPress: () => void;
 }
 
-/** One of the traveller's photos, with its place in the card's order. */
+/** One of the traveller's photos. */
 export function PhotoTile({ uri, position, count, otherDay, side, onPress }: PhotoTileProps) {
   const { t } = useTranslation();
   const cover = position === 1 && t('recap.photo.cover');
@@ -32,11 +32,13 @@ export function PhotoTile({ uri, position, count, otherDay, side, onPress }: Pho
       onPress={onPress}
       style={[styles.tile, { width: side, height: side }]}>
       {uri ? <Photo uri={uri} /> : uri === null && <Icon name="image-off-outline" color="muted" />}
-      <View style={[styles.badge, styles.order]}>
-        <Text variant="caption" maxScale={1.3} style={styles.strong}>
-          {cover || position}
-        </Text>
-      </View>
+      {cover && (
+        <View style={[styles.badge, styles.cover]}>
+          <Text variant="caption" maxScale={1.3} style={styles.strong}>
+            {cover}
+          </Text>
+        </View>
+      )}
       {remark && (
         <View style={[styles.badge, styles.remark]}>
           <Text variant="caption" color="accentDeep" maxScale={1.3} style={styles.strong}>
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sunken,
   },
   badge: { position: 'absolute', paddingVertical: 2, paddingHorizontal: 7 },
-  order: {
+  cover: {
     top: spacing.xs,
     left: spacing.xs,
     borderRadius: radii.pill,

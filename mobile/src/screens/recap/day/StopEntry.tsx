@@ -27,9 +27,13 @@ export function StopEntry({ stop, isLast, onTick, children }: StopEntryProps) {
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
         <View style={[styles.pin, wasThere && styles.visited]}>
-          <Text variant="caption" color="onAccent" maxScale={1} style={styles.number}>
-            {number}
-          </Text>
+          {wasThere ? (
+            <Text variant="caption" color="onAccent" maxScale={1} style={styles.number}>
+              {number}
+            </Text>
+          ) : (
+            <View style={styles.dot} />
+          )}
         </View>
         {!isLast && <View style={styles.thread} />}
       </View>
@@ -77,10 +81,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
   },
-  visited: { borderColor: colors.accent, backgroundColor: colors.accent },
+  visited: { backgroundColor: colors.accent },
+  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.outline },
   number: { fontWeight: '600' },
   thread: { flex: 1, width: 2, backgroundColor: colors.hairline },
   body: { flex: 1, gap: spacing.sm, paddingBottom: spacing.lg },
