@@ -70,6 +70,11 @@ describe('on the line', () => {
     expect(walker.walk([offset(80, 50), offset(80, 50)])[1].metersLeft).toBeCloseTo(350, -1);
   });
 
+  test('keeps up with fixes that are far apart', () => {
+    const walker = new Walker(blocksTrip());
+    expect(walker.walk([offset(0, 0), offset(100, 300)])[1].metersLeft).toBeCloseTo(400, -1);
+  });
+
   test('follows a line across the 180th meridian', () => {
     const origin = { lat: -16.8, lon: 179.999 };
     const corners = [offset(0, 0, origin), offset(400, 0, origin)];

@@ -1,6 +1,7 @@
+import { distanceMeters } from '../geo/sphere';
 import type { Instant } from '../model/primitives';
 import type { Fix } from './fix';
-import { SEARCH_RADIUS_METERS, spotsNear, type Line, type Spot } from './line';
+import { pointAlong, SEARCH_RADIUS_METERS, spotsNear, type Line, type Spot } from './line';
 
 /** Where on a line the walker is. */
 export interface Tracking {
@@ -35,6 +36,8 @@ const MAX_STEP_METERS = 100;
 const BRISK_METERS_PER_MS = 2.5 / 1000;
 /** One wild fix is not a short cut. */
 const FIXES_TO_JUMP = 2;
+/** A jump no longer than this many times the straight line skips no loop, so one fix will do. */
+const MAX_DETOUR = 1.5;
 
 const DEPARTURE = { fixes: 3, milliseconds: 6000 };
 
@@ -88,8 +91,11 @@ export function track(tracking: Tracking, line: Line, fix: Fix): Tracking {
     count: (tracking.strays?.count ?? 0) + 1,
     since: tracking.strays?.since ?? fix.at,
   };
-  const elsewhere = strays.count >= FIXES_TO_JUMP ? likeliest(spots, furthest) : undefined;
-  if (elsewhere) {
+  const elsewhere = likeliest(spots, furthest);
+  const isStraightOn = ({ along }: Spot) =>
+    along > furthest &&
+    along - furthest <= MAX_DETOUR * distanceMeters(pointAlong(line, furthest), fix);
+  if (elsewhere && (strays.count >= FIXES_TO_JUMP || isStraightOn(elsewhere))) {
     return onLineAt(elsewhere.along, elsewhere.along, fix);
   }
   const hasLeft =

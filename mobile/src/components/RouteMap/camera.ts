@@ -7,8 +7,9 @@ import type { Size } from '../../hooks/useLayoutSize';
 export type Covered = Pick<MapPadding, 'top' | 'bottom'>;
 
 const CLOSE_UP = { zoom: 17, pitch: 60 };
-/** Room for a pin at the edge. */
-const MARGIN = 34;
+const PIN_MARGIN = 22;
+/** Also clears the credits, and the rounded corners of a frame. */
+const MARGIN = 38;
 /** About 100 m, so that one stop doesn't fill the map. */
 const SMALLEST_SPAN_DEGREES = 0.001;
 const SMALLEST_VIEW = 60;
@@ -34,7 +35,7 @@ export function overviewOf(points: readonly LatLon[], size: Size, covered: Cover
   const [south, north] = span(1);
   return {
     bounds: [west, south, east, north],
-    padding: paddingWithin(size, covered.top + MARGIN, covered.bottom + MARGIN),
+    padding: paddingWithin(size, covered.top + PIN_MARGIN, covered.bottom + MARGIN),
     pitch: 0,
     bearing: 0,
   };

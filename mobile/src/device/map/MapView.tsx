@@ -53,6 +53,7 @@ export function MapView(props: MapViewProps) {
       attribution={creditsAt !== null}
       attributionPosition={{ bottom: (creditsAt ?? 0) + CREDITS_MARGIN, left: CREDITS_MARGIN }}
       onDidFinishLoadingStyle={() => setLoaded(true)}
+      onDidFinishLoadingMap={() => setLoaded(true)}
       onDidFailLoadingMap={() => {
         setFailedStyle(baseStyle);
         props.onBaseFailed?.();

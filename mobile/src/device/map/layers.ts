@@ -85,7 +85,7 @@ export const WALKER_LAYERS: LayerSpecification[] = [
     type: 'circle',
     source: WALKER_SOURCE,
     paint: {
-      'circle-radius': 30,
+      'circle-radius': 34,
       'circle-color': colors.ink,
       'circle-opacity': 0.12,
       'circle-pitch-alignment': 'map',
@@ -98,10 +98,10 @@ export const WALKER_LAYERS: LayerSpecification[] = [
     layout: {
       ...ALWAYS_SHOWN,
       'icon-image': 'walker',
-      'icon-size': 1 / IMAGE_DENSITY,
+      'icon-size': 1.25 / IMAGE_DENSITY,
       'icon-rotate': ['get', 'bearing'],
       'icon-rotation-alignment': 'map',
-      'icon-pitch-alignment': 'viewport',
+      'icon-pitch-alignment': 'map',
     },
   },
 ];

@@ -8,9 +8,9 @@ export const guidance = {
   continue: 'Continue',
   endDay: 'End day',
   dayPlan: 'Day plan',
-  eta: 'arrive {{clock}}',
+  eta: 'arrive\u00A0{{clock}}',
   about: 'about {{duration}}',
-  planned: 'planned for {{clock}}',
+  planned: 'planned\u00A0for\u00A0{{clock}}',
   late: 'Running {{duration}} late',
   replan: 'Re-plan',
   map: {
@@ -80,7 +80,7 @@ export const guidance = {
   },
   locked: {
     title: 'Guidance ends at stop 2',
-    body: 'The whole route stays on the map. Subscribe to be guided the rest of the way.',
+    body: 'The route stays on the map. Subscribe to be guided along all of it.',
     action: 'Unlock guidance',
   },
   finished: {

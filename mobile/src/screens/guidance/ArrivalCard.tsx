@@ -15,7 +15,7 @@ export function ArrivalCard({ trip, visited }: { trip: Trip; visited: NumberedSt
   return (
     <View testID="arrival" style={styles.card}>
       {!isLargeText && <PlacePicture place={place} style={styles.picture} />}
-      <View style={styles.words}>
+      <View style={[styles.words, isLargeText && styles.alone]}>
         <Text variant="eyebrow" color="onAccent" maxScale={1.5}>
           {t('guidance.arrival.title')}
         </Text>
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.open,
   },
   picture: { width: 84, height: 84, borderRadius: radii.sm },
+  alone: { paddingHorizontal: spacing.xs },
   words: { flex: 1, gap: 2 },
 });

@@ -10,7 +10,7 @@ import { RouteMap } from '../../components/RouteMap';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { walkOn } from '../../store/guidance/walkThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { CompassRose } from './CompassRose';
 import { StopPanel } from './StopPanel';
 import { TopCard } from './TopCard';
@@ -67,7 +67,7 @@ export function GuidedWalk({ trip, onOpenPlan, onEndDay }: GuidedWalkProps) {
         walker={directions?.walker}
         liveLeg={liveLeg}
         view={shownView}
-        covered={{ top: cardTop + (top?.height ?? 0), bottom: panel?.height ?? 0 }}
+        covered={{ top: cardTop + (top?.height ?? 0) + sizes.target, bottom: panel?.height ?? 0 }}
         onMovedByHand={() => setView('free')}
       />
       <View onLayout={onTopLayout} style={[styles.card, { marginTop: cardTop }]}>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { openLocationSettings, type LocationAccess } from '../../device/location';
 import { notify, notifyError } from '../../store/notify';
-import { MessageCard } from './MessageCard';
+import { CardButton, MessageCard } from './MessageCard';
 
 interface LocationPromptProps {
   access: Exclude<LocationAccess, 'granted'>;
@@ -22,14 +21,12 @@ export function LocationPrompt({ access, onAsk }: LocationPromptProps) {
       icon="crosshairs-off"
       title={t('guidance.location.title')}
       body={t(access === 'off' ? 'guidance.location.off' : 'guidance.location.body')}>
-      <Button
-        compact
+      <CardButton
         variant={isAskable ? 'soft' : 'primary'}
         label={t('guidance.location.settings')}
         onPress={openSettings}
       />
-      <Button
-        compact
+      <CardButton
         variant={isAskable ? 'primary' : 'soft'}
         label={t(isAskable ? 'guidance.location.allow' : 'common.retry')}
         onPress={onAsk}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useLargeText } from '../../hooks/useTextScale';
@@ -9,9 +10,13 @@ interface MessageCardProps {
   icon: IconName;
   title: string;
   body?: string;
-  /** Buttons. */
+  /** `CardButton`s. */
   children?: ReactNode;
 }
+
+export const CardButton = (props: ButtonProps) => (
+  <Button compact style={styles.button} {...props} />
+);
 
 export function MessageCard({ icon, title, body, children }: MessageCardProps) {
   const isLargeText = useLargeText();
@@ -22,31 +27,29 @@ export function MessageCard({ icon, title, body, children }: MessageCardProps) {
   );
   return (
     <View style={styles.card}>
-      {!isLargeText && (
-        <View style={styles.badge}>
-          <Icon name={icon} color="accent" />
+      <View style={styles.row}>
+        {!isLargeText && (
+          <View style={styles.badge}>
+            <Icon name={icon} color="accent" />
+          </View>
+        )}
+        <View style={styles.words}>
+          <Text role="heading" variant="name" maxScale={1.4}>
+            {title}
+          </Text>
+          {!isLargeText && explanation}
         </View>
-      )}
-      <View style={styles.words}>
-        <Text role="heading" variant="name" maxScale={1.5}>
-          {title}
-        </Text>
-        {/* With large text the card scrolls, and its buttons must not be the part that is hidden. */}
-        {!isLargeText && explanation}
-        {children && <View style={styles.buttons}>{children}</View>}
-        {isLargeText && explanation}
       </View>
+      {children && <View style={styles.buttons}>{children}</View>}
+      {/* With large text the card scrolls, and its buttons must not be the part that is hidden. */}
+      {isLargeText && explanation}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.lg,
-    backgroundColor: colors.card,
-  },
+  card: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   badge: {
     width: sizes.target,
     height: sizes.target,
@@ -55,6 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.accentSoft,
   },
-  words: { flex: 1, justifyContent: 'center', gap: 2 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  words: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -41,7 +41,7 @@ test('Go asks for location, then the cue, the camera and the panel follow the wa
   await walkTo(0, 0);
   await walkTo(4, 90);
   expect(screen.getByTestId('cue')).toHaveTextContent(/210 mTurn right onto Via Uno/);
-  expect(screen.getByTestId('next-stop')).toHaveTextContent(/410 m · 6 min · arrive 09:06/);
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/410 m · 6 min · arrive\s09:06/);
   expect(setStop).toHaveBeenLastCalledWith(
     expect.objectContaining({ zoom: 17, pitch: 60, bearing: 0 }),
   );

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { endDay, startWalk } from '../../store/guidance/walkThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { dismissNotice } from '../../store/notify';
 import { selectTrip } from '../../store/trips/tripsSlice';
 import { GuidedWalk } from './GuidedWalk';
 
@@ -23,6 +24,7 @@ export function NavigationScreen({ navigation, route }: ScreenProps<'Navigation'
         trip={trip}
         onOpenPlan={() => navigation.popTo('DayPlan', { tripId })}
         onEndDay={() => {
+          dismissNotice();
           dispatch(endDay(tripId));
           openRecap();
         }}

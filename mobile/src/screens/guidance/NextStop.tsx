@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useLargeText } from '../../hooks/useTextScale';
 import { formatDistance, formatDuration, joinFacts } from '../../i18n/format';
 import { colors, radii, spacing } from '../../theme';
 
@@ -37,6 +38,7 @@ export function NextStop({
   onOpenPlan,
 }: NextStopProps) {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const { stop, place, number } = next;
   const minutes = directions?.minutesLeft ?? stop.walkMinutesFromPrev;
   const isEstimate = directions
@@ -58,12 +60,12 @@ export function NextStop({
           <Text role="heading" variant="heading" numberOfLines={2} maxScale={1.2}>
             {place.title}
           </Text>
-          {place.localName !== '' && place.localName !== place.title && (
+          {!isLargeText && place.localName !== '' && place.localName !== place.title && (
             <Text variant="localName" color="muted" numberOfLines={1} maxScale={1.3}>
               {place.localName}
             </Text>
           )}
-          <Text variant="label" maxScale={1.5} style={styles.facts}>
+          <Text variant="label" maxScale={1.3} style={styles.facts}>
             {joinFacts(
               formatDistance(directions?.metersLeft ?? stop.legMeters),
               isEstimate ? t('guidance.about', { duration }) : duration,

@@ -1,13 +1,12 @@
 import type { Guidance, Trip } from '@walkday/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import type { LocationAccess } from '../../device/location';
 import { markArrived, walkOn } from '../../store/guidance/walkThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { ArrivalCard } from './ArrivalCard';
 import { CueCard } from './CueCard';
 import { LocationPrompt } from './LocationPrompt';
-import { MessageCard } from './MessageCard';
+import { CardButton, MessageCard } from './MessageCard';
 
 interface TopCardProps {
   trip: Trip;
@@ -35,7 +34,7 @@ export function TopCard({ trip, guidance, access, onAskForLocation, onUnlock }: 
         icon="lock-outline"
         title={t('guidance.locked.title')}
         body={t('guidance.locked.body')}>
-        <Button compact label={t('guidance.locked.action')} onPress={onUnlock} />
+        <CardButton label={t('guidance.locked.action')} onPress={onUnlock} />
       </MessageCard>
     );
   }
@@ -59,13 +58,11 @@ export function TopCard({ trip, guidance, access, onAskForLocation, onUnlock }: 
         icon="map-marker-question-outline"
         title={t('guidance.question.title')}
         body={next.place.title}>
-        <Button
-          compact
+        <CardButton
           label={t('guidance.question.yes')}
           onPress={() => dispatch(markArrived(trip.id, next.place.id))}
         />
-        <Button
-          compact
+        <CardButton
           variant="soft"
           label={t('guidance.question.no')}
           onPress={() => dispatch(walkOn(trip.id))}
