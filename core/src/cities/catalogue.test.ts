@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   BUILT_IN_CITIES,
-  CONTINENTS,
   findBuiltInCity,
   foldName,
   loadStarterDeck,
@@ -26,7 +25,9 @@ const titles = (places: Place[]) => places.map(place => place.title);
 test('there are 84 valid cities on six continents', () => {
   expect(BUILT_IN_CITIES.length).toBeGreaterThanOrEqual(84);
   expect(BUILT_IN_CITIES).toMatchObject(citySchema.array().parse(BUILT_IN_CITIES));
-  expect(new Set(BUILT_IN_CITIES.map(city => city.continent))).toEqual(new Set(CONTINENTS));
+  expect(BUILT_IN_CITIES.map(city => city.country)).toEqual(
+    expect.arrayContaining(['Italy', 'Japan', 'Egypt', 'Canada', 'Peru', 'Australia']),
+  );
   expect(['new-york', 'helsinki', 'monaco'].filter(id => !findBuiltInCity(id))).toEqual([]);
 });
 

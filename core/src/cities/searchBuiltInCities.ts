@@ -1,5 +1,5 @@
 import type { City } from '../model/city';
-import { BUILT_IN_CITIES, type BuiltInCity } from './builtInCities';
+import { BUILT_IN_CITIES } from './builtInCities';
 import { OTHER_CITY_NAMES, OTHER_COUNTRY_NAMES } from './otherNames';
 import { foldName, MAX_CITY_QUERY_LENGTH, namesArea, readCityQuery } from './searchText';
 
@@ -13,10 +13,10 @@ const countryNames = (country: string): string[] =>
   Object.values(OTHER_COUNTRY_NAMES).find(names => names[0] === country) ?? [country];
 
 /** Folded at the first search, not at app start. */
-let entries: { city: BuiltInCity; names: string[]; areas: string[] }[] | undefined;
+let entries: { city: City; names: string[]; areas: string[] }[] | undefined;
 
 /** The search that needs no signal: whole names, then names so begun, then cities of a country. */
-export function searchBuiltInCities(query: string): BuiltInCity[] {
+export function searchBuiltInCities(query: string): City[] {
   const readings = query.length > MAX_CITY_QUERY_LENGTH ? [] : readCityQuery(query);
   const whole = readings[0]?.name;
   if (!whole) {

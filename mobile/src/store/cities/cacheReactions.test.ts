@@ -1,0 +1,69 @@
+import { waitFor } from '@testing-library/react-native';
+import { BUILT_IN_CITIES, toTimestamp } from '@walkday/core';
+import { FileSystem } from 'react-native-file-access';
+import { fakeBackend } from '../../../test/fakeBackend';
+import { filesIn, resetPhoneFiles } from '../../../test/fakePhotoLibrary';
+import { flushStorage, launchStore } from '../../../test/renderApp';
+import { savedTrip } from '../../../test/savedTrip';
+import { keyValueStore } from '../../device/keyValueStore';
+import { cachePhoto, evictAllPhotos } from '../../device/photoCache';
+import { deleteLocalData } from '../deleteLocalData';
+import { tripChanged } from '../trips/tripsSlice';
+import { cityOpened } from './citiesSlice';
+
+const PHOTO = 'https://photos.example/a.jpg';
+
+const serve = (contentType: string) =>
+  FileSystem.fetch.mockReset().mockImplementation(async (_url, { path }) => {
+    FileSystem.filesystem.set(path, 'bytes');
+    return { ok: true, status: 200, getHeader: () => contentType };
+  });
+
+const photoFolders = () => filesIn('DocumentDir').map(path => path.split('/').at(-2));
+
+beforeEach(async () => {
+  resetPhoneFiles();
+  await evictAllPhotos();
+  serve('image/jpeg');
+});
+
+test('a photo is downloaded once, and a page that is no picture is not kept as one', async () => {
+  serve('text/html');
+  expect(await cachePhoto('rome', PHOTO)).toBeNull();
+  serve('image/jpeg');
+  const [uri] = await Promise.all([cachePhoto('rome', PHOTO), cachePhoto('rome', PHOTO)]);
+  expect(filesIn('DocumentDir').map(path => `file://${path}`)).toEqual([uri]);
+  expect(FileSystem.fetch).toHaveBeenCalledTimes(1);
+});
+
+test("beyond 20 cities the oldest city's photos go, and never its trips", async () => {
+  const store = await launchStore();
+  store.dispatch(tripChanged(await savedTrip('kept', 'rome')));
+  const cities = BUILT_IN_CITIES.slice(0, 21);
+  for (const [index, city] of cities.entries()) {
+    await cachePhoto(city.id, PHOTO);
+    store.dispatch(cityOpened({ ...city, lastOpened: toTimestamp(index * 1000) }));
+  }
+  await waitFor(() => expect(photoFolders()).toEqual(cities.slice(1).map(city => city.id)));
+  expect(store.getState().trips.kept.cityId).toBe(cities[0].id);
+
+  await store.dispatch(deleteLocalData());
+  expect(photoFolders()).toEqual([]);
+});
+
+test("saving a trip fetches its stops' photos and stories", async () => {
+  const trip = await savedTrip('t');
+  const places = trip.places.map(place => ({ ...place, photoUrl: `${PHOTO}?${place.id}` }));
+  const story = id => () => ({
+    data: { placeId: id, summary: 'More', attribution: 'Wikipedia', sourceUrl: null },
+  });
+  fakeBackend(Object.fromEntries(places.map(({ id }) => [`GET /places/${id}/story`, story(id)])));
+  const store = await launchStore();
+  store.dispatch(tripChanged({ ...trip, places }));
+  await waitFor(() => expect(Object.keys(store.getState().stories)).toHaveLength(3));
+  await waitFor(() => expect(photoFolders()).toEqual(['rome', 'rome', 'rome']));
+  await flushStorage(store);
+  expect(await keyValueStore.getAllKeys()).toEqual(
+    expect.arrayContaining(places.map(({ id }) => `story/${id}`)),
+  );
+});
