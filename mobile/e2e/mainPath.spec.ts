@@ -1,6 +1,6 @@
 import { button, openTab, press, text } from './support/app';
 import { likeCards, openDeck, planDay, startTrip } from './support/deck';
-import { dragStopOver, part, reopenPlan, stopTimes, stopTitles } from './support/plan';
+import { dragStopOver, part, reopenPlan, romeTrip, stopTimes, stopTitles } from './support/plan';
 import { expect, test } from './support/test';
 
 test('cards swiped in Rome become a timed day that is still in Trips after a restart', async ({
@@ -62,4 +62,38 @@ test('a discarded draft leaves no trip', async ({ page }) => {
   await page.reload();
   await openTab(page, 'Trips');
   await expect(text(page, 'No trips yet')).toBeVisible();
+});
+
+test('routed times that arrive during a drag move no row, and the dragged order wins', async ({
+  page,
+}) => {
+  await page.goto('/');
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  let estimated: string[] = [];
+  // From the centre, only the stop that the estimates put last is near.
+  await page.route('**/route/matrix', async route => {
+    await answered;
+    const { coordinates } = route.request().postDataJSON();
+    const last = romeTrip([estimated.at(-1)!]).places[0];
+    const table = cell => coordinates.map((_, from) => coordinates.map(to => cell(from, to)));
+    const minutes = table((from, to) => (from === 0 && to.lat !== last.lat ? 40 : 7));
+    await route.fulfill({
+      json: { minutes, meters: table(() => 500), estimated: table(() => false) },
+    });
+  });
+  await planDay(page, 'Rome', 3);
+  await expect(stopTitles(page)).toHaveCount(3);
+  estimated = await stopTitles(page).allTextContents();
+  const [first, second, third] = estimated;
+
+  await dragStopOver(page, first, second);
+  await expect(part(page, 'drag-cost')).toBeVisible();
+  const totals = await part(page, 'plan-totals').textContent();
+  answer();
+  await expect(part(page, 'plan-totals')).not.toHaveText(totals!);
+  await expect(stopTitles(page)).toHaveText(estimated);
+  await page.mouse.up();
+  await expect(stopTitles(page)).toHaveText([second, first, third]);
+  await expect(part(page, 'plan-leg').nth(1)).toHaveText('7 min walk · 500 m');
 });

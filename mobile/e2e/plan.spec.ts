@@ -75,7 +75,9 @@ test('a dragged stop shows its times and cost on the way, and its order is kept'
   await expect(stopTitles(page)).toHaveText(['Bridge', 'Column', 'Arch']);
 });
 
-test('holding a stop at the edge scrolls it to the end of a long day', async ({ page }) => {
+test('holding a stop at the edge scrolls it to the end of a long day, and back', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await openPlan(page, romeTrip());
   const [first] = await stopTitles(page).allTextContents();
@@ -85,6 +87,12 @@ test('holding a stop at the edge scrolls it to the end of a long day', async ({ 
   await expect(button(page, new RegExp(`^Stop 6, ${first}`))).toBeInViewport();
   await page.mouse.up();
   await expect(stopTitles(page).last()).toHaveText(first);
+
+  await holdStop(page, first);
+  await page.mouse.move(x, frame.y + 4, { steps: 8 });
+  await expect(button(page, new RegExp(`^Stop 1, ${first}`))).toBeInViewport();
+  await page.mouse.up();
+  await expect(stopTitles(page).first()).toHaveText(first);
 });
 
 test.describe('on a touch screen', () => {

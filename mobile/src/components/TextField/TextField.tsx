@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
 import { colors, fonts, radii, sizes, spacing } from '../../theme';
@@ -9,20 +9,32 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Inside a Sheet, pass `SheetTextInput`, which lifts the sheet above the keyboard. */
   Input?: ComponentType<TextInputProps>;
+  /** Controls at the input's right. */
+  beside?: ReactNode;
 }
 
-export function TextField({ label, error, Input = TextInput, style, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  Input = TextInput,
+  beside,
+  style,
+  ...props
+}: TextFieldProps) {
   const scale = useTextScale();
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
-      <Input
-        aria-label={label}
-        allowFontScaling={false}
-        placeholderTextColor={colors.muted}
-        style={scaleText([styles.input, error !== undefined && styles.invalid, style], scale)}
-        {...props}
-      />
+      <View style={styles.row}>
+        <Input
+          aria-label={label}
+          allowFontScaling={false}
+          placeholderTextColor={colors.muted}
+          style={scaleText([styles.input, error !== undefined && styles.invalid, style], scale)}
+          {...props}
+        />
+        {beside}
+      </View>
       {error !== undefined && (
         <Text role="alert" variant="detail" color="accent">
           {error}
@@ -34,7 +46,10 @@ export function TextField({ label, error, Input = TextInput, style, ...props }: 
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: sizes.field,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -6,12 +6,11 @@ import {
   type ClockReading,
 } from '@walkday/core';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { t as translate } from '../../i18n';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes } from '../../theme';
 import { IconButton } from '../IconButton';
 import { SheetTextInput } from '../Sheet';
-import { Text } from '../Text';
 import { TextField } from '../TextField';
 
 const STEP_MINUTES = 15;
@@ -44,51 +43,34 @@ export function TimeField({ label, value, fallback, error, onChange, onSubmit }:
     onChange(clockOfMinutes(next * STEP_MINUTES));
   };
   return (
-    <View style={styles.field}>
-      <View style={styles.row}>
-        <View style={styles.input}>
-          <TextField
-            Input={SheetTextInput}
-            label={label}
-            value={value}
-            placeholder={t('plan.time.example', { clock: fallback })}
-            // Android has no keypad with a colon, and "930" needs none.
-            keyboardType={Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'}
-            returnKeyType="done"
-            autoCapitalize="none"
-            autoCorrect={false}
-            selectTextOnFocus
-            maxLength={MAX_LENGTH}
-            onChangeText={onChange}
-            onBlur={() => clock && onChange(clock)}
-            onSubmitEditing={onSubmit}
-            style={error !== undefined && styles.invalid}
-          />
-        </View>
-        {([-1, 1] as const).map(direction => (
-          <IconButton
-            key={direction}
-            icon={direction > 0 ? 'plus' : 'minus'}
-            label={t(direction > 0 ? 'plan.time.later' : 'plan.time.earlier')}
-            size={sizes.field}
-            style={styles.step}
-            onPress={() => step(direction)}
-          />
-        ))}
-      </View>
-      {error !== undefined && (
-        <Text role="alert" variant="detail" color="accent">
-          {error}
-        </Text>
-      )}
-    </View>
+    <TextField
+      Input={SheetTextInput}
+      label={label}
+      value={value}
+      placeholder={t('plan.time.example', { clock: fallback })}
+      // Android has no keypad with a colon, and "930" needs none.
+      keyboardType={Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'}
+      returnKeyType="done"
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      maxLength={MAX_LENGTH}
+      onChangeText={onChange}
+      onBlur={() => clock && onChange(clock)}
+      onSubmitEditing={onSubmit}
+      error={error}
+      beside={([-1, 1] as const).map(direction => (
+        <IconButton
+          key={direction}
+          icon={direction > 0 ? 'plus' : 'minus'}
+          label={t(direction > 0 ? 'plan.time.later' : 'plan.time.earlier')}
+          size={sizes.field}
+          style={styles.step}
+          onPress={() => step(direction)}
+        />
+      ))}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: { flex: 1 },
-  invalid: { borderColor: colors.accent },
-  step: { backgroundColor: colors.sunken },
-});
+const styles = StyleSheet.create({ step: { backgroundColor: colors.sunken } });

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { timelineOf, type Place, type Trip } from '@walkday/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Dimensions, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -37,7 +37,8 @@ export function DayPlan({ trip }: { trip: Trip }) {
   const { frameRef, scroller, scrollProps } = useAutoScroll();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [isDragging, setDragging] = useState(false);
-  const [isSmall, setSmall] = useState(false);
+  // The window is only a first guess, which spares a phone one frame at the wrong size.
+  const [isSmall, setSmall] = useState(() => Dimensions.get('window').width < SMALL_PHONE_WIDTH);
   const isFocused = useIsFocused();
 
   const isOver = trip.state === 'completed';

@@ -30,8 +30,9 @@ interface Grip {
   /** Frozen, so that rows which shift or grow under the finger can't move their own targets. */
   berths: Berth[];
   from: number;
-  /** The finger's position in the scrolled content when the drag began. */
-  origin: number;
+  /** The finger's position on the screen, and the scroll offset, when the drag began. */
+  fingerY: number;
+  offset: number;
 }
 
 export const GLIDE = { duration: durations.tab, easing };
@@ -82,13 +83,15 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
       const last = held.berths[held.berths.length - 1]!;
       const highest = held.berths[0]!.top;
       const lowest = Math.max(last.top, last.top + last.height - height);
-      const pulledTo = top + fingerY.get() - held.origin;
+      const pull = fingerY.get() - held.fingerY;
+      const pulledTo = top + pull - held.offset;
       const before = pulledTo + offset.get();
+      // Only the way that it is pulled, so that picking up a row near an edge scrolls nothing.
       step(
         fingerY.get(),
         elapsedMs,
-        Math.min(0, highest - SCROLL_OVERREACH - before),
-        Math.max(0, lowest + SCROLL_OVERREACH - before),
+        pull < 0 ? Math.min(0, highest - SCROLL_OVERREACH - before) : 0,
+        pull > 0 ? Math.max(0, lowest + SCROLL_OVERREACH - before) : 0,
       );
       const wanted = pulledTo + offset.get();
       heldTop.set(clamp(wanted, highest - OVERREACH, lowest + OVERREACH));
@@ -111,7 +114,7 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
         .onStart(() => {
           const from = berths.get().findIndex(berth => berth.key === key);
           if (from >= 0 && !grip.get()) {
-            grip.set({ berths: berths.get(), from, origin: fingerY.get() + offset.get() });
+            grip.set({ berths: berths.get(), from, fingerY: fingerY.get(), offset: offset.get() });
             steps.set(0);
             heldTop.set(berths.get()[from]!.top);
             heldKey.set(key);
