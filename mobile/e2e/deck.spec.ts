@@ -61,7 +61,7 @@ test('each card says what it would do to the day, and the meter follows', async 
     ['Villa', 'Too far to reach in time', 'Dismiss', '2 stops, done by 13:00'],
     ['Archive', 'Adds 2 h, still fits', 'Like', '3 stops, done by 15:00'],
     ['Garden', 'Adds 45 min, still fits', 'Dismiss', '3 stops, done by 15:00'],
-    ['Annexe', "Won't fit before sunset", 'Like', "3 stops, done by 15:00 · 1 won't fit"],
+    ['Annexe', "Won't fit before sunset", 'Like', '3 of 4 fit, done by 15:00'],
   ]) {
     await expectCost(page, title, cost);
     await press(page, action);

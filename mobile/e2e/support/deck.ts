@@ -8,15 +8,14 @@ export const pile = (page: Page) => page.getByTestId('card-pile').filter({ visib
 export const meter = (page: Page) => page.getByTestId('day-meter').filter({ visible: true });
 
 /** The title on the top card, or null when the deck has run out. */
-export async function topTitle(page: Page) {
-  const label = await pile(page).getAttribute('aria-label');
-  return (
-    label &&
-    (await pile(page).getByTestId('card-title').allTextContents())
-      .filter(title => label.startsWith(`${title}. `))
-      .at(-1)!
-  );
-}
+export const topTitle = (page: Page) =>
+  pile(page).evaluate(element => {
+    const label = element.getAttribute('aria-label');
+    const titles = [...element.querySelectorAll('[data-testid=card-title]')];
+    return (
+      titles.findLast(title => label?.startsWith(`${title.textContent}. `))?.textContent ?? null
+    );
+  });
 
 export const expectTop = (page: Page, title: string | null) =>
   expect.poll(() => topTitle(page)).toBe(title);

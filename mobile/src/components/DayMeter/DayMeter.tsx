@@ -9,7 +9,7 @@ import {
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDate, joinFacts, t as translate } from '../../i18n';
+import { formatDate, t as translate } from '../../i18n';
 import { dayChosen, type DaySetting } from '../../store/day/daySlice';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -36,10 +36,8 @@ function summaryOf(timeline: Timeline | undefined, leftOut: number): string {
     return translate(leftOut > 0 ? 'deck.meter.nothingFits' : 'deck.meter.empty');
   }
   const { places, finish } = timeline.totals;
-  return joinFacts(
-    translate('deck.meter.summary', { count: places, clock: finish.clock }),
-    leftOut > 0 && translate('deck.meter.leftOut', { count: leftOut }),
-  );
+  const facts = { count: places, likes: places + leftOut, clock: finish.clock };
+  return translate(leftOut > 0 ? 'deck.meter.partSummary' : 'deck.meter.summary', facts);
 }
 
 function nameOfDay(date: LocalDate, today: LocalDate): string {

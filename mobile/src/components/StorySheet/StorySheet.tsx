@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDecide } from '../../hooks/useDecide';
 import { useNow } from '../../hooks/useNow';
 import { useStory } from '../../hooks/useStory';
+import { useLargeText } from '../../hooks/useTextScale';
 import { t as translate } from '../../i18n';
 import { localNameOf } from '../../i18n/formatPlace';
 import { selectCity } from '../../store/cities/citiesSlice';
@@ -64,6 +65,7 @@ export function StorySheet({ place, date, onClose }: StorySheetProps) {
   const { t } = useTranslation();
   const change = useDecide();
   const now = useNow();
+  const isLarge = useLargeText();
   const story = useStory(place);
   const city = useAppSelector(state => selectCity(state, place.cityId));
   const decision = useAppSelector(state => selectDecisionOn(state, place));
@@ -86,13 +88,13 @@ export function StorySheet({ place, date, onClose }: StorySheetProps) {
         <>
           <Button
             variant="secondary"
-            icon="close"
+            icon={isLarge ? undefined : 'close'}
             label={t(isDismissed ? 'deck.storySheet.dismissed' : 'deck.dismiss')}
             disabled={isDismissed}
             onPress={() => choose('dismiss')}
           />
           <Button
-            icon="heart"
+            icon={isLarge ? undefined : 'heart'}
             label={t(isLiked ? 'deck.storySheet.liked' : 'deck.like')}
             disabled={isLiked}
             onPress={() => choose('like')}

@@ -49,7 +49,8 @@ export const deck = {
     nothingFits: 'Nothing fits this day',
     summary_one: '{{count}} stop, done by {{clock}}',
     summary_other: '{{count}} stops, done by {{clock}}',
-    leftOut: "{{count}} won't fit",
+    partSummary_one: '{{count}} of {{likes}} fits, done by {{clock}}',
+    partSummary_other: '{{count}} of {{likes}} fit, done by {{clock}}',
     today: 'Today',
     tomorrow: 'Tomorrow',
     end: {

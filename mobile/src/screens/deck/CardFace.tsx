@@ -11,7 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { PlacePicture } from '../../components/PlacePicture';
 import { Tag, type TagProps } from '../../components/Tag';
-import { Text } from '../../components/Text';
+import { Text, type TextProps } from '../../components/Text';
+import type { Size } from '../../hooks/useLayoutSize';
 import { useTextScale } from '../../hooks/useTextScale';
 import { formatDuration, joinFacts, t } from '../../i18n';
 import {
@@ -25,6 +26,8 @@ import { colors, radii, spacing, type ColorName } from '../../theme';
 
 /** About how wide a character of the title is, in points. */
 const TITLE_CHARACTER_WIDTH = 14;
+/** A card lower than this is on a small phone. */
+const SHORT_CARD = 400;
 
 const HOURS_TONE: Record<DayHours['kind'], TagProps['tone']> = {
   open: 'good',
@@ -45,7 +48,9 @@ const COST_LOOK: Record<PlaceCost['kind'] | 'pending', { icon: IconName; color: 
 interface FactsProps {
   place: Place;
   today: LocalDate;
-  width: number;
+  size: Size;
+  position: number;
+  total: number;
 }
 
 export interface CardFaceProps extends FactsProps {
@@ -53,8 +58,6 @@ export interface CardFaceProps extends FactsProps {
   date: LocalDate;
   /** A card under the top one has none, as its cost depends on what becomes of that one. */
   cost?: PlaceCost | 'pending';
-  position: number;
-  total: number;
 }
 
 const kindAndLength = ({ kind }: Place) =>
@@ -79,7 +82,7 @@ const Picture = memo(function PictureView({ place }: { place: Place }) {
     <View style={styles.picture}>
       <PlacePicture place={place} style={StyleSheet.absoluteFill} />
       {place.photoUrl !== '' && place.photoCredit && (
-        <View style={[styles.overlay, styles.credit]}>
+        <View style={styles.credit}>
           <Text variant="caption" color="onAccent" maxScale={1} numberOfLines={1}>
             {formatPhotoCredit(place.photoCredit)}
           </Text>
@@ -89,20 +92,41 @@ const Picture = memo(function PictureView({ place }: { place: Place }) {
   );
 });
 
-const Facts = memo(function FactsView({ place, today, width }: FactsProps) {
+/** Long titles step down in size, and sooner on a short card, so that the picture keeps its room. */
+function titleLook(title: string, { width, height }: Size, scale: number): TextProps {
+  const lines = (title.length * TITLE_CHARACTER_WIDTH * Math.min(scale, 1.4)) / width;
+  const isShort = height < SHORT_CARD;
+  if (lines > (isShort ? 1.5 : 3)) {
+    return { variant: 'name', maxScale: 1.5 };
+  }
+  return { variant: lines > (isShort ? 0.8 : 1.5) ? 'heading' : 'title' };
+}
+
+const Facts = memo(function FactsView({ place, today, size, position, total }: FactsProps) {
+  const scale = useTextScale();
   const localName = localNameOf(place);
   const price = formatPrice(place);
-  const titleLines = (place.title.length * TITLE_CHARACTER_WIDTH * useTextScale()) / width;
+  const isShort = size.height < SHORT_CARD;
   return (
     <View style={styles.facts}>
-      <Text variant="eyebrow" color="accent">
-        {kindAndLength(place)}
-      </Text>
-      <Text testID="card-title" variant={titleLines > 1.5 ? 'heading' : 'title'} numberOfLines={3}>
+      <View style={styles.topLine}>
+        <Text variant="eyebrow" color="accent" maxScale={1.5} style={styles.fill}>
+          {kindAndLength(place)}
+        </Text>
+        <Text variant="caption" color="muted" maxScale={1.5}>
+          {t('deck.card.position', { position, total })}
+        </Text>
+      </View>
+      <Text testID="card-title" numberOfLines={4} {...titleLook(place.title, size, scale)}>
         {place.title}
       </Text>
       {localName && (
-        <Text color="muted" variant="localName" numberOfLines={1} style={styles.localName}>
+        <Text
+          color="muted"
+          variant="localName"
+          maxScale={1.5}
+          numberOfLines={isShort ? 1 : 2}
+          style={styles.localName}>
           {localName}
         </Text>
       )}
@@ -118,19 +142,14 @@ const Facts = memo(function FactsView({ place, today, width }: FactsProps) {
   );
 });
 
-export const CardFace = memo(function CardFaceView(props: CardFaceProps) {
-  const { place, today, width, date, cost, position, total } = props;
+export function CardFace(props: CardFaceProps) {
+  const { place, today, size, date, cost, position, total } = props;
   const isKnown = typeof cost === 'object';
   const { icon, color } = COST_LOOK[isKnown ? cost.kind : 'pending'];
   return (
     <View testID="card-face" style={styles.face}>
       <Picture place={place} />
-      <View style={[styles.overlay, styles.position]}>
-        <Text variant="caption" color="onAccent" maxScale={1.3}>
-          {t('deck.card.position', { position, total })}
-        </Text>
-      </View>
-      <Facts place={place} today={today} width={width} />
+      <Facts place={place} today={today} size={size} position={position} total={total} />
       <View style={[styles.cost, !cost && styles.unseen]}>
         <Icon name={icon} size={18} color={color} />
         <Text
@@ -138,26 +157,28 @@ export const CardFace = memo(function CardFaceView(props: CardFaceProps) {
           variant="label"
           color={color}
           numberOfLines={2}
-          style={styles.costText}>
+          style={styles.fill}>
           {isKnown ? formatCost(cost, place, date) : t('deck.cost.pending')}
         </Text>
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   face: { flex: 1, overflow: 'hidden', borderRadius: radii.sheet },
   picture: { flex: 1 },
-  overlay: {
+  credit: {
     position: 'absolute',
-    paddingVertical: 3,
-    paddingHorizontal: 10,
+    right: spacing.sm,
+    bottom: spacing.sm,
+    maxWidth: '90%',
+    paddingVertical: 2,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
     backgroundColor: `${colors.ink}B8`,
   },
-  position: { top: spacing.lg, right: spacing.lg },
-  credit: { right: spacing.sm, bottom: spacing.sm, maxWidth: '90%' },
+  topLine: { flexDirection: 'row', gap: spacing.sm },
   facts: { gap: 2, paddingTop: 14, paddingHorizontal: spacing.gutter },
   // Thai and Arabic marks need the taller line, and a right-to-left name still belongs under its title.
   localName: { fontSize: 17, lineHeight: 26, textAlign: 'left' },
@@ -171,5 +192,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   unseen: { opacity: 0 },
-  costText: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import type { City, Instant } from '@walkday/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -22,18 +23,21 @@ export const DeckHeader = memo(function DeckHeaderView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useAppSelector(state => selectWanted(state, city, now).length);
+  const counter = useCapCounter(city, now);
   return (
-    <Header title={city.name} subtitle={useCapCounter(city, now)}>
-      <Touchable
-        aria-label={t('deck.openShortlist', { count })}
-        onPress={() => navigation.navigate('Shortlist', { cityId: city.id })}
-        style={styles.shortlist}>
-        <Icon name="heart" size={18} color="onAccent" />
-        <Text variant="strong" color="onAccent" maxScale={1.5}>
-          {count}
-        </Text>
-      </Touchable>
-    </Header>
+    <Deferred>
+      <Header title={city.name} subtitle={counter}>
+        <Touchable
+          aria-label={t('deck.openShortlist', { count })}
+          onPress={() => navigation.navigate('Shortlist', { cityId: city.id })}
+          style={styles.shortlist}>
+          <Icon name="heart" size={18} color="onAccent" />
+          <Text variant="strong" color="onAccent" maxScale={1.5}>
+            {count}
+          </Text>
+        </Touchable>
+      </Header>
+    </Deferred>
   );
 });
 

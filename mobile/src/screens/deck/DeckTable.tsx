@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { DayMeter } from '../../components/DayMeter';
+import { Deferred } from '../../components/Deferred';
 import { StorySheet } from '../../components/StorySheet';
 import { useDayForecast } from '../../hooks/useDayForecast';
 import { useDecide } from '../../hooks/useDecide';
@@ -99,14 +100,16 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
 
   const table = (
     <>
-      <DayMeter
-        setting={setting}
-        today={today}
-        plan={plan}
-        isPlanning={isPlanning}
-        planWithCard={card?.cost.kind === 'fits' ? card.trip : undefined}
-        pull={pull}
-      />
+      <Deferred>
+        <DayMeter
+          setting={setting}
+          today={today}
+          plan={plan}
+          isPlanning={isPlanning}
+          planWithCard={card?.cost.kind === 'fits' ? card.trip : undefined}
+          pull={pull}
+        />
+      </Deferred>
       <FilterRow
         places={places}
         date={date}

@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
 import { colors, radii, shadows, spacing } from '../../theme';
+import { CardFace, type CardFaceProps } from './CardFace';
 import { pullAt, type PileMotion } from './pileMotion';
 
 const TILT_DEGREES_PER_WIDTH = 16;
@@ -11,13 +12,10 @@ const TILT_DEGREES_PER_WIDTH = 16;
 const SUNK_SCALE = 0.05;
 export const PEEK = 10;
 
-interface MovingCardProps {
-  id: string;
+interface MovingCardProps extends CardFaceProps {
   pile: PileMotion;
-  height: number;
   /** Its right-hand stamp says Must-see. */
   isStarred: boolean;
-  children: ReactNode;
 }
 
 /** How far a card has been pulled sideways, if it is the top one or on its way out. */
@@ -29,7 +27,9 @@ function offsetOf(pile: PileMotion, id: string): number {
   return pile.order.get()[0] === id ? pile.x.get() : 0;
 }
 
-interface StampProps extends Pick<MovingCardProps, 'id' | 'pile'> {
+interface StampProps {
+  id: string;
+  pile: PileMotion;
   side: 1 | -1;
   label: string;
 }
@@ -51,9 +51,10 @@ const Stamp = memo(function StampView({ id, pile, side, label }: StampProps) {
 });
 
 /** One card's place in the pile. Only transforms and opacity change, so its face is drawn once. */
-export function MovingCard({ id, pile, height, isStarred, children }: MovingCardProps) {
+export const MovingCard = memo(function Card({ pile, isStarred, ...face }: MovingCardProps) {
+  const { id } = face.place;
   const { t } = useTranslation();
-  const sink = PEEK + (height * SUNK_SCALE) / 2;
+  const sink = PEEK + (face.size.height * SUNK_SCALE) / 2;
   const motion = useAnimatedStyle(() => {
     const width = pile.width.get();
     const flying = pile.flying.get();
@@ -62,12 +63,14 @@ export function MovingCard({ id, pile, height, isStarred, children }: MovingCard
     const x = offsetOf(pile, id);
     const y = isFlying ? pile.flyY.get() : Number(index === 0) * pile.y.get();
     const pivot = isFlying ? flying.pivot : pile.pivot.get();
-    const rise = index > 0 ? Math.abs(pullAt(pile.x.get(), width)) : 0;
-    const depth = isFlying ? 0 : index + pile.lag.get() - rise;
-    const sunk = Math.max(0, Math.min(1, depth));
+    // A third card waits unseen, exactly behind the second, and costs a drag nothing.
+    if (!isFlying && index !== 0 && index !== 1) {
+      return { opacity: 0 };
+    }
+    const rise = index * Math.abs(pullAt(pile.x.get(), width));
+    const sunk = isFlying ? 0 : Math.max(0, Math.min(1, index + pile.lag.get() - rise));
     return {
-      // A third card waits unseen exactly behind the second, until that one starts to rise.
-      opacity: isFlying || (index >= 0 && depth < 2) ? 1 : 0,
+      opacity: 1,
       transform: [
         { translateX: x },
         { translateY: y + sunk * sink },
@@ -78,7 +81,7 @@ export function MovingCard({ id, pile, height, isStarred, children }: MovingCard
   });
   return (
     <Animated.View testID="deck-card" style={[styles.card, motion]}>
-      {children}
+      <CardFace {...face} />
       <Stamp
         id={id}
         pile={pile}
@@ -88,7 +91,7 @@ export function MovingCard({ id, pile, height, isStarred, children }: MovingCard
       <Stamp id={id} pile={pile} side={-1} label={t('deck.stamp.dismiss')} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

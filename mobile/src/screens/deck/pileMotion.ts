@@ -109,7 +109,8 @@ export function followDeal(pile: PileMotion, deal: Deal) {
       pile.x.set(pile.flyX.get());
       pile.y.set(pile.flyY.get());
     } else {
-      pile.x.set(move?.kind === 'returned' ? move.side * pile.width.get() * OFF_SCREEN : 0);
+      const side = move?.kind === 'returned' ? move.side : 0;
+      pile.x.set(side * pile.width.get() * OFF_SCREEN);
       pile.y.set(0);
     }
     pile.flying.set(null);

@@ -1,0 +1,115 @@
+import { HAND_SIZE, type Hand, type LocalDate, type PlaceCost } from '@walkday/core';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import type { Size } from '../../hooks/useLayoutSize';
+import { describeCard, type CardFaceProps } from './CardFace';
+import type { CardAction } from './DeckButtons';
+import { MovingCard } from './MovingCard';
+import { FLIGHT, type PileMotion } from './pileMotion';
+
+export interface PileViewProps {
+  hand: Hand;
+  pile: PileMotion;
+  gesture: ComposedGesture;
+  size: Size;
+  /** The page around the pile scrolls. */
+  scrolls: boolean;
+  today: LocalDate;
+  date: LocalDate;
+  /** What the top card would do to the day. */
+  cost?: PlaceCost;
+  canUndo: boolean;
+  onAction: (action: CardAction) => void;
+}
+
+/** The card that was just decided, for as long as it is in the air. */
+function useLeavingCard(move: Hand['move']) {
+  const [landed, setLanded] = useState<Hand['move']>(null);
+  useEffect(() => {
+    if (move?.kind !== 'left') {
+      return;
+    }
+    // What follows a landing is a new card at the bottom, which can be built a little at a time.
+    const timer = setTimeout(() => startTransition(() => setLanded(move)), FLIGHT.duration);
+    return () => clearTimeout(timer);
+  }, [move]);
+  return move?.kind === 'left' && move !== landed ? move : null;
+}
+
+/** At most three cards: the top one, the next, and either the one leaving or the one after. */
+export const PileView = memo(function Pile(props: PileViewProps) {
+  const { hand, pile, gesture, size, scrolls, today, date, cost, canUndo, onAction } = props;
+  const { cards, move, seen, total } = hand;
+  const { t } = useTranslation();
+  const leaving = useLeavingCard(move);
+
+  const faces = cards
+    .slice(0, leaving ? HAND_SIZE - 1 : HAND_SIZE)
+    .map((place, depth): CardFaceProps => ({
+      place,
+      today,
+      date,
+      total,
+      size,
+      position: seen + depth + 1,
+      cost: depth === 0 ? (cost ?? 'pending') : undefined,
+    }));
+  const [top] = faces;
+  // A card leaves looking as it did on top.
+  const lastFaces = useRef<CardFaceProps[]>([]);
+  const leavingFace = lastFaces.current.find(face => face.place.id === leaving?.place.id);
+  const shown = leavingFace ? [leavingFace, ...faces] : faces;
+  useLayoutEffect(() => {
+    lastFaces.current = shown;
+  });
+
+  const actions = useMemo(
+    () => [
+      { name: 'activate', label: t('deck.story') },
+      { name: 'like', label: t('deck.like') },
+      { name: 'dismiss', label: t('deck.dismiss') },
+      { name: 'mustSee', label: t('deck.mustSee') },
+      ...(canUndo ? [{ name: 'undo', label: t('common.undo') }] : []),
+    ],
+    [canUndo, t],
+  );
+
+  // One element for a screen reader, so that its focus stays put while the cards change under it.
+  return (
+    <GestureDetector gesture={gesture} touchAction={scrolls ? 'pan-y' : 'none'}>
+      <View
+        testID="card-pile"
+        collapsable={false}
+        accessible={top !== undefined}
+        role={top && 'img'}
+        aria-label={top && describeCard(top)}
+        accessibilityHint={t('deck.card.hint')}
+        accessibilityActions={actions}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onAction(actionName === 'activate' ? 'story' : (actionName as CardAction))
+        }
+        style={[StyleSheet.absoluteFill, !top && styles.spent]}>
+        {[...shown].reverse().map(face => (
+          <MovingCard
+            key={face.place.id}
+            pile={pile}
+            isStarred={face === leavingFace && leaving?.verdict === 'mustSee'}
+            {...face}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({ spent: { pointerEvents: 'none' } });
