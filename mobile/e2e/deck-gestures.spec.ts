@@ -82,7 +82,7 @@ for (const pointer of ['mouse', 'touch'] as const) {
             Math.max(Number(element.dataset.most ?? 0), element.childElementCount),
           );
         };
-        new MutationObserver(count).observe(element, { childList: true });
+        new MutationObserver(count).observe(element, { childList: true, subtree: true });
       });
       const finger = await fingerOnPile(page, pointer);
       const isLike = (index: number) => index % 3 !== 0;

@@ -46,14 +46,18 @@ function useFreshInputs({ city, start }: DaySetting, wishes: readonly PlaceWish[
  * frames and is dropped when its inputs change, so nothing ever waits for it.
  */
 export function useDayForecast(city: City, now: Instant, top?: Place, next?: Place) {
-  const setting = useAppSelector(state => selectDaySetting(state, city, now), shallowEqual);
+  const isFocused = useIsFocused();
+  // A screen that lies under the guided walk has no use for each new position.
+  const setting = useAppSelector(
+    state => selectDaySetting(state, city, now),
+    (before, after) => !isFocused || shallowEqual(before, after),
+  );
   const places = useAppSelector(state => selectPlaces(state, city.id));
   const wanted = useAppSelector(state => selectWanted(state, city, now));
   const wishes = useMemo(() => wishesOf(wanted), [wanted]);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a refreshed deck may bring other hours
   const forecast = useMemo(() => new DayForecast(setting), [setting, places]);
   const [, show] = useReducer((count: number) => count + 1, 0);
-  const isFocused = useIsFocused();
   useFreshInputs(setting, wishes);
 
   const plan = forecast.knownPlan(wishes);

@@ -80,7 +80,7 @@ export const describeCard = ({ place, today, date, cost, position, total }: Card
 const Picture = memo(function PictureView({ place }: { place: Place }) {
   return (
     <View style={styles.picture}>
-      <PlacePicture place={place} style={StyleSheet.absoluteFill} />
+      <PlacePicture key={place.photoUrl} place={place} style={StyleSheet.absoluteFill} />
       {place.photoUrl !== '' && place.photoCredit && (
         <View style={styles.credit}>
           <Text variant="caption" color="onAccent" maxScale={1} numberOfLines={1}>

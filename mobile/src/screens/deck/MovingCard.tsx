@@ -14,6 +14,8 @@ export const PEEK = 10;
 
 interface MovingCardProps extends CardFaceProps {
   pile: PileMotion;
+  /** Higher is nearer the top. */
+  layer: number;
   /** Its right-hand stamp says Must-see. */
   isStarred: boolean;
 }
@@ -51,7 +53,7 @@ const Stamp = memo(function StampView({ id, pile, side, label }: StampProps) {
 });
 
 /** One card's place in the pile. Only transforms and opacity change, so its face is drawn once. */
-export const MovingCard = memo(function Card({ pile, isStarred, ...face }: MovingCardProps) {
+export const MovingCard = memo(function Card({ pile, layer, isStarred, ...face }: MovingCardProps) {
   const { id } = face.place;
   const { t } = useTranslation();
   const sink = PEEK + (face.size.height * SUNK_SCALE) / 2;
@@ -80,7 +82,7 @@ export const MovingCard = memo(function Card({ pile, isStarred, ...face }: Movin
     };
   });
   return (
-    <Animated.View testID="deck-card" style={[styles.card, motion]}>
+    <Animated.View testID="deck-card" style={[styles.card, { zIndex: layer }, motion]}>
       <CardFace {...face} />
       <Stamp
         id={id}

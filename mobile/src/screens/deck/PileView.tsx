@@ -46,6 +46,17 @@ function useLeavingCard(move: Hand['move']) {
   return move?.kind === 'left' && move !== landed ? move : null;
 }
 
+type Slots = (CardFaceProps | undefined)[];
+
+/** A card stays in its slot, and a new one takes over the views of one that has gone. */
+function intoSlots(faces: CardFaceProps[], before: Slots): Slots {
+  const kept = Array.from({ length: HAND_SIZE }, (_empty, slot) =>
+    faces.find(face => face.place.id === before[slot]?.place.id),
+  );
+  const fresh = faces.filter(face => !kept.includes(face));
+  return kept.map(face => face ?? fresh.shift());
+}
+
 /** At most three cards: the top one, the next, and either the one leaving or the one after. */
 export const PileView = memo(function Pile(props: PileViewProps) {
   const { hand, pile, gesture, size, scrolls, today, date, cost, canUndo, onAction } = props;
@@ -66,11 +77,12 @@ export const PileView = memo(function Pile(props: PileViewProps) {
     }));
   const [top] = faces;
   // A card leaves looking as it did on top.
-  const lastFaces = useRef<CardFaceProps[]>([]);
-  const leavingFace = lastFaces.current.find(face => face.place.id === leaving?.place.id);
+  const lastSlots = useRef<Slots>([]);
+  const leavingFace = lastSlots.current.find(face => face && face.place.id === leaving?.place.id);
   const shown = leavingFace ? [leavingFace, ...faces] : faces;
+  const slots = intoSlots(shown, lastSlots.current);
   useLayoutEffect(() => {
-    lastFaces.current = shown;
+    lastSlots.current = slots;
   });
 
   const actions = useMemo(
@@ -99,14 +111,18 @@ export const PileView = memo(function Pile(props: PileViewProps) {
           onAction(actionName === 'activate' ? 'story' : (actionName as CardAction))
         }
         style={[StyleSheet.absoluteFill, !top && styles.spent]}>
-        {[...shown].reverse().map(face => (
-          <MovingCard
-            key={face.place.id}
-            pile={pile}
-            isStarred={face === leavingFace && leaving?.verdict === 'mustSee'}
-            {...face}
-          />
-        ))}
+        {slots.map(
+          (face, slot) =>
+            face && (
+              <MovingCard
+                key={slot}
+                pile={pile}
+                layer={HAND_SIZE - shown.indexOf(face)}
+                isStarred={face === leavingFace && leaving?.verdict === 'mustSee'}
+                {...face}
+              />
+            ),
+        )}
       </View>
     </GestureDetector>
   );
