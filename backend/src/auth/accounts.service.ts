@@ -2,7 +2,7 @@ import { ConflictException, Injectable, UnauthorizedException } from '@nestjs/co
 import type { Credentials, UserAccount } from '@walkday/core';
 import bcrypt from 'bcrypt';
 import { eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
+import { heavyWorkQueue } from '../common/heavy-work';
 import { Database } from '../database/database';
 import { accounts } from '../database/schema';
 
@@ -19,8 +19,7 @@ const toUser = ({ uid, email, createdAt }: typeof accounts.$inferSelect): UserAc
 
 @Injectable()
 export class AccountsService {
-  // Hashing takes a worker thread for a quarter of a second, and routes and files need them too.
-  private readonly inTurn = pLimit(2);
+  private readonly inTurn = heavyWorkQueue();
 
   constructor(private readonly database: Database) {}
 

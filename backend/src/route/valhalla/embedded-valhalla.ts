@@ -1,5 +1,5 @@
 import type { Actor } from '@valhallajs/valhallajs';
-import pLimit from 'p-limit';
+import { heavyWorkQueue } from '../../common/heavy-work';
 import { actorConfig } from './actor-config';
 import { currentGraph } from './graph-store';
 import { UnroutableError, type Valhalla, type ValhallaAction } from './valhalla';
@@ -13,10 +13,9 @@ const MAX_WAIT_MS = 3000;
 export class EmbeddedValhalla implements Valhalla {
   private loaded?: { graph: string; actor: Promise<Actor> };
 
-  // Valhalla shares Node's four worker threads with hashing and compression. Matrices are slow, so
-  // they queue apart and never hold up a walker's re-route.
-  private readonly matrices = pLimit(2);
-  private readonly routes = pLimit(2);
+  // Matrices are slow, so they queue apart and never hold up a walker's re-route.
+  private readonly matrices = heavyWorkQueue();
+  private readonly routes = heavyWorkQueue();
 
   constructor(private readonly dataDir: string) {}
 
