@@ -2,7 +2,7 @@ import { ConflictException, Injectable, UnauthorizedException } from '@nestjs/co
 import type { Credentials, UserAccount } from '@walkday/core';
 import bcrypt from 'bcrypt';
 import { eq } from 'drizzle-orm';
-import { heavyWorkQueue } from '../common/heavy-work';
+import { HeavyWorkQueue } from '../common/heavy-work';
 import { Database } from '../database/database';
 import { accounts } from '../database/schema';
 
@@ -19,12 +19,12 @@ const toUser = ({ uid, email, createdAt }: typeof accounts.$inferSelect): UserAc
 
 @Injectable()
 export class AccountsService {
-  private readonly inTurn = heavyWorkQueue();
+  private readonly hashing = new HeavyWorkQueue();
 
   constructor(private readonly database: Database) {}
 
   async register({ email, password }: Credentials): Promise<UserAccount> {
-    const passwordHash = await this.inTurn(() => bcrypt.hash(password, BCRYPT_COST));
+    const passwordHash = await this.hashing.run(() => bcrypt.hash(password, BCRYPT_COST));
     // The unique index decides between racing sign-ups.
     const [account] = await this.database.orm
       .insert(accounts)
@@ -43,7 +43,7 @@ export class AccountsService {
       .from(accounts)
       .where(eq(accounts.email, email));
     const hash = account?.passwordHash ?? DECOY_HASH;
-    const matches = await this.inTurn(() => bcrypt.compare(password, hash));
+    const matches = await this.hashing.run(() => bcrypt.compare(password, hash));
     if (!account || !matches) {
       throw new UnauthorizedException('The email address or the password is wrong');
     }

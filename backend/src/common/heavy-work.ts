@@ -4,8 +4,17 @@ import pLimit from 'p-limit';
 // and reading a file would wait behind them.
 const onWorkerThread = pLimit(3);
 
-/** A queue for one kind of heavy work. It takes two threads at most, so it can't stall the others. */
-export function heavyWorkQueue() {
-  const inTurn = pLimit(2);
-  return <T>(work: () => Promise<T> | T): Promise<T> => inTurn(() => onWorkerThread(work));
+/** The queue of one kind of heavy work. It takes two threads at most, so it can't stall the rest. */
+export class HeavyWorkQueue {
+  private readonly inTurn = pLimit(2);
+
+  run<T>(work: () => Promise<T>): Promise<T> {
+    return this.inTurn(() => onWorkerThread(work));
+  }
+
+  /** Gives null, and does nothing, when its turn comes after more than `maxWaitMs`. */
+  runUnlessLate<T>(maxWaitMs: number, work: () => Promise<T>): Promise<T | null> {
+    const deadline = Date.now() + maxWaitMs;
+    return this.inTurn(() => (Date.now() > deadline ? null : onWorkerThread(work)));
+  }
 }

@@ -1,5 +1,5 @@
 import type { Actor } from '@valhallajs/valhallajs';
-import { heavyWorkQueue } from '../../common/heavy-work';
+import { HeavyWorkQueue } from '../../common/heavy-work';
 import { actorConfig } from './actor-config';
 import { currentGraph } from './graph-store';
 import { UnroutableError, type Valhalla, type ValhallaAction } from './valhalla';
@@ -14,8 +14,8 @@ export class EmbeddedValhalla implements Valhalla {
   private loaded?: { graph: string; actor: Promise<Actor> };
 
   // Matrices are slow, so they queue apart and never hold up a walker's re-route.
-  private readonly matrices = heavyWorkQueue();
-  private readonly routes = heavyWorkQueue();
+  private readonly matrices = new HeavyWorkQueue();
+  private readonly routes = new HeavyWorkQueue();
 
   constructor(private readonly dataDir: string) {}
 
@@ -24,10 +24,9 @@ export class EmbeddedValhalla implements Valhalla {
     if (!actor) {
       return null;
     }
-    const inTurn = action === 'sources_to_targets' ? this.matrices : this.routes;
-    const deadline = Date.now() + MAX_WAIT_MS;
+    const queue = action === 'sources_to_targets' ? this.matrices : this.routes;
     try {
-      return await inTurn(() => (Date.now() > deadline ? null : actor[METHODS[action]](query)));
+      return await queue.runUnlessLate(MAX_WAIT_MS, () => actor[METHODS[action]](query));
     } catch (error) {
       throw (error as { httpCode?: number }).httpCode === 400 ? new UnroutableError() : error;
     }
