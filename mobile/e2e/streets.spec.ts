@@ -1,5 +1,6 @@
 import { decodePolyline, distanceMeters } from '@walkday/core';
 import { offset, pointsThrough } from '../../core/test/walks';
+import { plan } from '../src/i18n/en/plan';
 import { expectAccessible, goOffline, goOnline, press, restartWith, text } from './support/app';
 import { planDay } from './support/deck';
 import {
@@ -29,7 +30,7 @@ test.describe.configure({ timeout: 240_000 });
 test.beforeEach(({ page }) => page.clock.setSystemTime(NEW_YORK_MORNING));
 
 const trip = manhattanTrip();
-const READY = 'Ready offline, with every turn';
+const READY = plan.readiness.saved.ready;
 
 test('acceptance 8: a saved trip opens offline with its plan, stops and route line', async ({
   page,
@@ -76,7 +77,7 @@ test('a day planned in Lower Manhattan and walked with noisy GPS gives its turns
   await allowLocationAt(page, here);
   await restartWith(page, SUBSCRIBED);
   await planDay(page, 'New York', ['9/11 Memorial', 'The Battery', 'Wall Street']);
-  await expect(text(page, /^Routed by street/)).toBeVisible();
+  await expect(text(page, plan.readiness.draft.ready)).toBeVisible();
   await press(page, 'Go');
   await expect(cue(page)).toBeVisible();
   const id = Object.values(await storedRecords(page)).find(record => record.state === 'active').id;

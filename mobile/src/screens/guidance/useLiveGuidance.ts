@@ -4,6 +4,7 @@ import { useEffect, useReducer, useRef } from 'react';
 import { keepAwake } from '../../device/keepAwake';
 import { useIsInFront } from '../../device/useIsInFront';
 import { useNow } from '../../hooks/useNow';
+import { attempt } from '../../store/attempt';
 import { selectIsSubscriber } from '../../store/entitlement/entitlementSlice';
 import { watchWalk } from '../../store/guidance/followWalk';
 import { selectGuidance } from '../../store/guidance/guidanceSlice';
@@ -22,17 +23,17 @@ export function useLiveGuidance(trip: Trip) {
   const isShown = useIsInFront() && isFocused;
   const isWatching = isShown && !isLocked && guidance.phase !== 'finished';
 
-  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const askedAttempt = useRef(0);
+  const [tries, retry] = useReducer((count: number) => count + 1, 0);
+  const triesAsked = useRef(0);
   useEffect(() => {
     if (!isWatching) {
       return;
     }
     const controller = new AbortController();
-    void dispatch(watchWalk(trip.id, controller.signal, attempt !== askedAttempt.current));
-    askedAttempt.current = attempt;
+    attempt(dispatch(watchWalk(trip.id, controller.signal, tries !== triesAsked.current)));
+    triesAsked.current = tries;
     return () => controller.abort();
-  }, [attempt, dispatch, isWatching, trip.id]);
+  }, [dispatch, isWatching, tries, trip.id]);
 
   const isWalking = isShown && guidance.phase === 'walking' && access === 'granted';
   useEffect(() => (isWalking ? keepAwake() : undefined), [isWalking]);
