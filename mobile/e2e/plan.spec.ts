@@ -87,6 +87,7 @@ test('holding a stop at the edge scrolls it to the end of a long day, and back',
   await expect(button(page, new RegExp(`^Stop 6, ${first}`))).toBeInViewport();
   await page.mouse.up();
   await expect(stopTitles(page).last()).toHaveText(first);
+  await expect(part(page, 'notice')).toHaveCount(0);
 
   await holdStop(page, first);
   await page.mouse.move(x, frame.y + 4, { steps: 8 });

@@ -26,6 +26,12 @@ import { sideEffectsText, titleOf, walkingCostText } from './wording';
 
 type Describe = (result: EditResult, changes: TripChanges) => string;
 
+interface Notice {
+  ifUnchanged?: string;
+  /** Leaves Undo to the pinned button, so that the notice is soon gone and covers no handle. */
+  isBrief?: boolean;
+}
+
 const describeDay: Describe = ({ after }, changes) =>
   joinFacts(
     t('plan.edited.day', { date: formatDate(after.date), clock: after.startTime }),
@@ -52,7 +58,7 @@ export function usePlanEdits(tripId: string) {
       dispatch(undoEdit(tripId));
       notify(t('plan.undone'));
     };
-    const run = (edit: TripEdit, describe: Describe, ifUnchanged?: string) => {
+    const run = (edit: TripEdit, describe: Describe, { ifUnchanged, isBrief }: Notice = {}) => {
       setPending(count => count + 1);
       const editing = dispatch(editTrip(tripId, edit)).finally(() =>
         setPending(count => count - 1),
@@ -61,7 +67,7 @@ export function usePlanEdits(tripId: string) {
         editing.then(result => {
           if (result) {
             const message = describe(result, changesBetween(result.before, result.after));
-            notify(message, { label: t('common.undo'), onPress: undo });
+            notify(message, isBrief ? undefined : { label: t('common.undo'), onPress: undo });
           } else if (ifUnchanged) {
             notify(ifUnchanged);
           }
@@ -87,6 +93,7 @@ export function usePlanEdits(tripId: string) {
               }),
               walkingCostText(changes.extraWalkMinutes),
             ),
+          { isBrief: true },
         ),
       remove: (placeId: string | null) =>
         run(
@@ -143,7 +150,7 @@ export function usePlanEdits(tripId: string) {
               t('plan.edited.best'),
               sideEffectsText(changes) || walkingCostText(changes.extraWalkMinutes),
             ),
-          t('plan.edited.alreadyBest'),
+          { ifUnchanged: t('plan.edited.alreadyBest') },
         ),
       /** `fix` must have been found for the trip as it is now. */
       applyFix: (fix: TripFix) => run(() => fix.trip, describeDay),

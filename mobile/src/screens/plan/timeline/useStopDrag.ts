@@ -10,6 +10,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { tick } from '../../../device/haptics';
 import { useLatest } from '../../../hooks/useLatest';
+import { dismissNotice } from '../../../store/notify';
 import { durations, easing } from '../../../theme';
 import type { Scroller } from './useAutoScroll';
 
@@ -68,6 +69,10 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
       tick();
       setState({ drag: { key, steps: by } });
     };
+    const lift = (key: string) => {
+      dismissNotice();
+      hover(key, 0);
+    };
     const drop = (key: string, by: number) => {
       setState({ dropped: { key } });
       latestOnDrop.current({ key, steps: by });
@@ -118,7 +123,7 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
             steps.set(0);
             heldTop.set(berths.get()[from]!.top);
             heldKey.set(key);
-            scheduleOnRN(hover, key, 0);
+            scheduleOnRN(lift, key);
           }
         })
         .onUpdate(event => {
