@@ -120,3 +120,15 @@ test("Start Trip opens the meter's day, and works again after going back", async
     await press(page, 'Back');
   }
 });
+
+test("the deck's Undo also takes back a removal, and says so", async ({ page }) => {
+  await openRomeWith(page, romanPlaces(4));
+  await likeCards(page, 1);
+  await openShortlist(page);
+  await press(page, 'Remove Place 1');
+  await press(page, 'Back');
+  await button(page, 'Undo').and(page.getByLabel('Undo')).dispatchEvent('click');
+  await expect(page.getByTestId('notice')).toHaveText('Took back your last choice on Place 1.');
+  await expect(button(page, 'Shortlist, 1 place')).toBeVisible();
+  await expectTop(page, 'Place 2');
+});

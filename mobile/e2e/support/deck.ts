@@ -48,6 +48,8 @@ export async function fingerOnPile(page: Page, pointer: Pointer = 'mouse'): Prom
     };
   }
   const devTools = await page.context().newCDPSession(page);
+  // Desktop Chromium can take a touch that swipes right outside the pile as its own Back.
+  await devTools.send('Page.resetNavigationHistory');
   const touch = (
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     touchPoints: { x: number; y: number }[],

@@ -73,6 +73,8 @@ export function StorySheet({ place, date, onClose }: StorySheetProps) {
   const isLiked = isWanted(decision);
   const isDismissed = decision?.decision === 'dismiss';
   const { ticketUrl } = place;
+  // A summary that was cut from the story would say the same thing twice.
+  const hasOwnSummary = place.summary !== '' && !story?.summary.startsWith(place.summary);
 
   const choose = (verdict: Verdict) => {
     onClose();
@@ -120,7 +122,7 @@ export function StorySheet({ place, date, onClose }: StorySheetProps) {
             {decision?.visited && <Tag icon="check" label={t('deck.storySheet.visited')} />}
           </View>
         </View>
-        {place.summary !== '' && <Text>{place.summary}</Text>}
+        {hasOwnSummary && <Text>{place.summary}</Text>}
         <VisitFacts place={place} />
         {ticketUrl && (
           <Button

@@ -23,6 +23,7 @@ import { selectDaySetting } from '../../store/day/daySlice';
 import { decideCard, undoDecision } from '../../store/decisions/changeDecisions';
 import { selectLog } from '../../store/decisions/decisionsSlice';
 import { useAppSelector } from '../../store/hooks';
+import { notify } from '../../store/notify';
 import { spacing } from '../../theme';
 import { CardPile } from './CardPile';
 import { DeckButtons, type CardAction } from './DeckButtons';
@@ -33,8 +34,8 @@ import { createPileMotion, pullAt } from './pileMotion';
 import { useHand } from './useHand';
 import { usePrefetchedPhotos } from './usePrefetchedPhotos';
 
-/** The least height, at the default text size, that holds the wordiest card and some picture. */
-const MIN_CARD_HEIGHT = 280;
+/** The square points, at the default text size, that hold the wordiest card and some picture. */
+const MIN_CARD_AREA = 96_000;
 
 interface DeckTableProps {
   city: City;
@@ -59,15 +60,16 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
   usePrefetchedPhotos(hand);
   const [top, next] = hand.cards;
   const { setting, wanted, plan, isPlanning, card } = useDayForecast(city, now, top, next);
-  const undoable = lastUndoable(log);
+  const canUndo = lastUndoable(log) !== undefined;
 
   const [pile] = useState(createPileMotion);
   const pull = useDerivedValue(() => pullAt(pile.x.get(), pile.width.get()));
   const [size, onLayout] = useLayoutSize();
   const scrolls = useLargeText();
-  const minHeight = MIN_CARD_HEIGHT * useTextScale();
+  const scale = useTextScale();
+  const minHeight = size ? (MIN_CARD_AREA * scale) / size.width : 0;
 
-  const latest = useLatest({ hand, undoable });
+  const latest = useLatest({ hand, log });
   const onSwipe = useCallback(
     (place: Place, verdict: Verdict) => {
       const { cards } = latest.current.hand;
@@ -78,20 +80,32 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
     },
     [change, latest, t],
   );
+  const onUndo = useCallback(() => {
+    const { log: entries } = latest.current;
+    const last = lastUndoable(entries);
+    if (!last) {
+      return;
+    }
+    const message = t('deck.undone', { title: last.place.title });
+    // Taking back a change of mind returns no card, so only a notice can show that it happened.
+    const returnsCard = entries.find(({ placeId }) => placeId === last.placeId) === last;
+    const outcome = change(undoDecision(last.place), returnsCard ? message : undefined);
+    if (outcome === 'changed' && !returnsCard) {
+      notify(message);
+    }
+  }, [change, latest, t]);
   const onAction = useCallback(
     (action: CardAction) => {
-      const last = latest.current.undoable;
       const [place] = latest.current.hand.cards;
       if (action === 'undo') {
-        if (last) {
-          const message = t('deck.undone', { title: last.place.title });
-          change(undoDecision(last.place), message);
-        }
+        onUndo();
+      } else if (action === 'story') {
+        setStory(place ?? null);
       } else if (place) {
-        return action === 'story' ? setStory(place) : onSwipe(place, action);
+        onSwipe(place, action);
       }
     },
-    [change, latest, onSwipe, t],
+    [latest, onSwipe, onUndo],
   );
   const onWalks = useCallback(
     () => navigation.navigate('Walks', { cityId: city.id }),
@@ -138,7 +152,7 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
             today={today}
             date={date}
             cost={card?.cost}
-            canUndo={undoable !== undefined}
+            canUndo={canUndo}
             onSwipe={onSwipe}
             onTap={setStory}
             onAction={onAction}
@@ -152,11 +166,7 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
   return (
     <>
       {scrolls ? <ScrollView contentContainerStyle={styles.grow}>{table}</ScrollView> : table}
-      <DeckButtons
-        hasCard={top !== undefined}
-        canUndo={undoable !== undefined}
-        onAction={onAction}
-      />
+      <DeckButtons hasCard={top !== undefined} canUndo={canUndo} onAction={onAction} />
       {story && <StorySheet place={story} date={date} onClose={() => setStory(null)} />}
     </>
   );
