@@ -42,6 +42,17 @@ test('the route never shows the lodging, even when the walk was resumed from it'
   expect(route.legs.flatMap(leg => decodePolyline(leg.polyline))).not.toContainEqual(HOTEL);
 });
 
+test('a routed line is joined to the stops at its ends', () => {
+  const [pantheon, navona] = ROME_SIGHTS.map(({ lat, lon }) => ({ lat, lon }));
+  const street = [
+    { lat: 41.899, lon: 12.4765 },
+    { lat: 41.899, lon: 12.4735 },
+  ];
+  const trip = withStop(walkedTrip({ reached: 2 }), 1, { legPolyline: encodePolyline(street) });
+  const [leg] = recapDayOf(trip).route.legs;
+  expect(decodePolyline(leg.polyline)).toEqual([pantheon, ...street, navona]);
+});
+
 test('stops reached out of turn are told in the order that they were reached', () => {
   const trip = withStop(walkedTrip({ reached: 3 }), 2, { arrivedAt: '2027-01-06T09:00:00.000Z' });
   expect(titlesOf(recapDayOf(trip).visited)).toEqual([

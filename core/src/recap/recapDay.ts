@@ -1,5 +1,5 @@
-import { estimateLeg } from '../geo/estimate';
-import { decodePolyline } from '../geo/polyline';
+import { estimateMeters } from '../geo/estimate';
+import { decodePolyline, encodePolyline } from '../geo/polyline';
 import { distanceMeters } from '../geo/sphere';
 import type { Place } from '../model/place';
 import type { Clock, Instant } from '../model/primitives';
@@ -61,17 +61,23 @@ function stopsInOrder(trip: Trip): Omit<RecapStop, 'number'>[] {
 /** A stop's own leg serves only if it starts at the stop before, not at a missed one or a hotel. */
 function legBetween(trip: Trip, from: RecapStop, { stop, place }: RecapStop) {
   const before = trip.stops.slice(0, trip.stops.indexOf(stop)).filter(({ placeId }) => placeId);
-  const [start] = decodePolyline(stop.legPolyline);
+  const path = decodePolyline(stop.legPolyline);
+  const [start] = path;
   const isOwn =
     before.at(-1) === from.stop && !!start && distanceMeters(start, from.place) <= LEG_START_METERS;
-  const straight = estimateLeg(from.place, place);
+
   const isDrawn = isOwn && !stop.legEstimated;
   const isMeasured = isDrawn || (isOwn && stop.legTimeRouted);
   const line: SketchLeg = {
-    polyline: isDrawn ? stop.legPolyline : straight.polyline,
+    // The router stops at the nearest path, and the line goes on to the pins.
+    polyline: encodePolyline([from.place, ...(isDrawn ? path : []), place]),
     estimated: !isDrawn,
   };
-  return { line, meters: isMeasured ? stop.legMeters : straight.meters, isMeasured };
+  return {
+    line,
+    meters: isMeasured ? stop.legMeters : Math.round(estimateMeters(from.place, place)),
+    isMeasured,
+  };
 }
 
 export const visitEndOf = ({ arrival, stop, timeIsPlanned }: RecapStop): Instant =>

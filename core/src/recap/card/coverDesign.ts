@@ -21,7 +21,7 @@ export function coverDesign(content: CardContent, page: Page): CardLayout | null
 
   const bandTop = bottom - foot.height - gap - band.height;
   const headTop = bandTop - gap - head.height;
-  if (headTop < height * page.leastHeroShare) {
+  if (headTop < height * page.leastHeroShare * 1.25) {
     return null;
   }
   // A drawing's flat colours turn to mud in a fade, so it ends in a clean edge above the date.

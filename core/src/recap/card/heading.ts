@@ -45,7 +45,10 @@ function headline({ title, subtitle }: CardContent, { measure, type }: Page): Bl
 export const heading = (content: CardContent, page: Page): Block =>
   stacked(page.gap / 4, dateline(content, page), headline(content, page));
 
+const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z\u00C0-\u058F\u0900-\uD7FF]*[\u0590-\u08FF]/;
+
 export function noteBlock({ note }: CardContent, { measure, type }: Page): Block {
-  const style: TextStyle = { face: 'italic', size: type.note, ink: 'strong', leading: 1.32 };
+  const align = STARTS_RIGHT_TO_LEFT.test(note) ? 'right' : 'left';
+  const style: TextStyle = { face: 'italic', size: type.note, ink: 'strong', leading: 1.32, align };
   return note ? fittedText(note, measure, type.note * 2.7, style) : EMPTY;
 }

@@ -204,6 +204,19 @@ test.each(CARD_SIZES)("a %s journal shows each of the traveller's photos, up to 
   }
 });
 
+test('a line in Arabic or Hebrew starts at the right margin', () => {
+  const day = { names: ['A'], points: [{ lat: 0, lon: 0 }], shapes: [], subtitle: 'Roma' };
+  const alignOf = note =>
+    layoutCard(contentOf({ ...day, note }), 'journal', 'story').texts.find(
+      line => line.text === note,
+    ).align;
+  expect(['🌅 أجمل يوم', 'יום יפה', 'Sunset in القاهرة'].map(alignOf)).toEqual([
+    'right',
+    'right',
+    'left',
+  ]);
+});
+
 test('lines break between words or CJK characters, and never inside an emoji', () => {
   const wrapText = (text, face, ems) => measureText(text, face).wrap(ems);
   expect(wrapText('Piazza del Popolo', 'headline', 5)).toEqual(['Piazza del', 'Popolo']);

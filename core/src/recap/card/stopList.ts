@@ -7,9 +7,9 @@ const LEADING = 1.24;
 const ROW_GAP = 0.34;
 const COLUMN_GAP = 0.9;
 const LEAST_NAME_WIDTH = 7;
-/** Each name that has to wrap costs a setting this share of its type size. */
-const WRAP_COST = 0.035;
-const BROKEN_WORD_COST = 0.2;
+/** What a setting loses, against its type size, if every name wraps or has a word split. */
+const WRAP_COST = 0.5;
+const BROKEN_WORD_COST = 1.5;
 
 interface Setting {
   size: number;
@@ -41,7 +41,7 @@ function set(
     size,
     columns,
     height: (Math.max(...heights) - ROW_GAP) * size,
-    score: size / (1 + wraps * WRAP_COST + broken * BROKEN_WORD_COST),
+    score: size / (1 + (wraps * WRAP_COST + broken * BROKEN_WORD_COST) / names.length),
   };
 }
 

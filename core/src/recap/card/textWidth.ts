@@ -37,6 +37,7 @@ const ASCII: Record<CardFace, number[]> = {
 
 /** The first match wins. */
 const OTHER_WIDTHS: [RegExp, number][] = [
+  [/^[\u200B\u200E\u200F]$/, 0],
   [/[\u00B7\u2018\u2019\u0131\u02BB]/, 0.34],
   [/[\u00C6\u00E6\u0152\u0153\u2014\u2026ЖМФШЩЫЮ]/, 1.15],
   [/[жмфшщыю]/, 0.95],

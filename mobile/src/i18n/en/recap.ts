@@ -81,7 +81,8 @@ export const recap = {
   },
   card: {
     imprint: 'Walkday',
-    onFoot: '{{name}}, on foot',
+    // The mark keeps the line left to right when the name is in Arabic or Hebrew.
+    onFoot: '\u200E{{name}}, on foot',
     onFootPlain: 'on foot',
     estimate: '~{{value}}',
     kilometersWalked: 'km walked',

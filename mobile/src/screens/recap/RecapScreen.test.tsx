@@ -111,7 +111,7 @@ test('it waits for a photo to be drawn, then prints its credit and shares its li
     /1\sA Photographer, CC\sBY-SA\s4\.0\. Route ©\sOpenStreetMap/,
   );
   expect(Share.open.mock.lastCall[0].message.split('\n')).toEqual([
-    'Rome · Roma, on foot',
+    'Rome · \u200ERoma, on foot',
     'Wednesday 6 January 2027',
     '',
     '1. Pantheon',
