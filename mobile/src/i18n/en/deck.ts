@@ -21,7 +21,6 @@ export const deck = {
     position: '{{position}} of {{total}}',
     hint: 'Opens its story. Like and Dismiss are among the actions.',
     today: 'Today {{hours}}',
-    onDay: '{{weekday}} {{hours}}',
     closedToday: 'Closed today',
     usuallyClosedToday: 'Usually closed today',
     free: 'Free',
