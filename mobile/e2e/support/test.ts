@@ -11,7 +11,9 @@ export const test = base.extend({
     page.on('console', message => {
       // The browser itself logs each request that a test cuts off or has refused.
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
-        errors.push(message.text());
+        errors.push(
+          `${message.text()} (${message.location().url}:${message.location().lineNumber})`,
+        );
       }
     });
     await page.clock.setSystemTime(MORNING);

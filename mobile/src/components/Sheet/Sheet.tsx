@@ -87,7 +87,7 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
       // The library also reports the slide that follows an unmount, when another sheet may be open.
       onDismiss={() => mounted.current && onClose()}>
       <SheetDialog ref={dialog} title={title} style={styles.sheet}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           {!bare && (
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
