@@ -1,6 +1,7 @@
 import { MONTH, WEEKDAY } from './dates';
+import { NAMED_SEASON, SUBJECTS } from './vocabulary';
 
-const WHOLE_PLACE = '(?:(?:the )?(?:museum|building|site|house|gallery|castle|park) )?(?:is )?';
+const PLACE = '(?:museum|building|site|house|gallery|castle|park)';
 const FOR_NOW = '(?:currently|temporarily|permanently|indefinitely|now)';
 const WORKS =
   '(?:renovat|refurbish|restor|repair|re-?construct|construct|redevelop|remodel|rebuild)';
@@ -8,7 +9,7 @@ const YEAR = '(?:19|20)\\d\\d\\b(?!-\\d)';
 
 /** At the start of a sentence, so that "tower closed for repairs" isn't taken for the whole place. */
 const LASTING_CLOSURE = new RegExp(
-  `(?:^|[.;(\\n] ?|, )(?:note: )?${WHOLE_PLACE}(?:` +
+  `(?:^|[.;(\\n] ?|, )(?:note: )?(?:(?:the )?(${PLACE}) )?(?:is )?(?:` +
     [
       `${FOR_NOW} closed(?! (?:on |at |for lunch|${WEEKDAY}))`,
       `closed ${FOR_NOW}`,
@@ -20,12 +21,30 @@ const LASTING_CLOSURE = new RegExp(
     ].join('|') +
     ')([^.;]*)',
 );
-const RECURS = new RegExp(
-  `\\b(?:every|each|annually|(?:on|in) (?:${WEEKDAY}|${MONTH}(?! \\d{4})))`,
+
+/** What follows a closure that comes and goes, or that shuts only a part. */
+const LIMITS_IT = new RegExp(
+  [
+    '\\b(?:every|each|annually|(?:a|per) year|weather)\\b',
+    `\\b(?:on|in) (?:the )?(?:${WEEKDAY}|(?:${MONTH}|${NAMED_SEASON})(?! (?:of )?${YEAR}))`,
+    `\\b${MONTH}-${MONTH}(?! ${YEAR})`,
+    `^ (?:if|when|during) (?![a-z ]*${WORKS})`,
+    `^[a-z]*(?: works?)? of (?!(?:the )?(?:whole |entire )?${PLACE})`,
+  ].join('|'),
 );
+// "Expected to reopen in spring" ends a closure, and doesn't repeat it.
+const REOPENING = /\bre-?open.*/;
+const ANY_PART = new RegExp(`\\b(?:${SUBJECTS.building}|${SUBJECTS.grounds})`, 'g');
 
 /** Whether normalised text says that the place is shut for works, or for good. */
 export function isClosedUntilFurtherNotice(text: string): boolean {
-  const [match, rest = ''] = LASTING_CLOSURE.exec(text) ?? [];
-  return match !== undefined && !RECURS.test(rest);
+  const closure = LASTING_CLOSURE.exec(text);
+  if (!closure) {
+    return false;
+  }
+  const [, subject, rest = ''] = closure;
+  // "Grounds daily 9-17, house closed for restoration"
+  const partsBefore = text.slice(0, closure.index).match(ANY_PART) ?? [];
+  const isOnePart = subject !== undefined && partsBefore.some(part => part !== subject);
+  return !isOnePart && !LIMITS_IT.test(rest.replace(REOPENING, ''));
 }

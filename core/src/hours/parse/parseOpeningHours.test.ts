@@ -57,6 +57,9 @@ test.each([
   ['Tu-Su 10-17, closed 1 Jan, 1 May, 25 Dec', 'Tu-Su 1000-1700'],
   ['Tu-Su 10-17, closed Dec 24-26 and holidays', 'Tu-Su 1000-1700'],
   ['Tu-Su 10-17 (free on the first Sunday of the month)', 'Tu-Su 1000-1700'],
+  ['10-17 (closed M and the day after holidays)', 'Tu-Su 1000-1700'],
+  ['10-17, closed M (Tu if M is a holiday)', 'Tu-Su 1000-1700'],
+  ['10-17, closed M or the following day if M is a national holiday', 'Tu-Su 1000-1700'],
   ['10-17. Closed Jun. 19, Jul. 4', 'Mo-Su 1000-1700'],
   ['M-Sa 10-17 (closed W)', 'Mo,Tu,Th-Sa 1000-1700'],
   ['Tu-Su\n10-17', 'Tu-Su 1000-1700'],
@@ -137,8 +140,27 @@ test.each([
   'Closed until spring 2029',
   'Tu-Su 10-17 (currently closed for restoration)',
   'The museum is closed due to major reconstruction',
+  'Closed for renovation, expected to reopen in spring',
+  'Closed for renovation of the whole building',
+  'Temporarily closed during the restoration',
+  'Closed for repairs Jan-Oct 2027',
+  'Museum Tu-Su 10-17. The museum is currently closed',
 ])('%j is closed until further notice', text => {
   expect(parseOpeningHours(text)).toEqual({ rules: [], closedUntilFurtherNotice: true });
+});
+
+test.each([
+  'Daily 9-17 (temporarily closed in bad weather)',
+  'Daily 9-17, temporarily closed during Mass',
+  'Daily 9-17, now closed in winter',
+  'Daily 9-17, closed for repairs two weeks a year',
+  'Daily 9-17. Closed for renovation Jan-Feb',
+  'Daily 9-17. Closed for renovation of the east wing',
+  'Tu-Su 10-18, closed during installation and reconstruction of exhibitions',
+  'Grounds daily 9-17, house closed for restoration',
+  'Park: daily 6-22. Museum temporarily closed',
+])('%j shuts the place only at times or in part', text => {
+  expect(parseOpeningHours(text).closedUntilFurtherNotice).toBe(false);
 });
 
 test('a text past the limit is not read', () => {

@@ -64,6 +64,7 @@ const PATTERNS: [pattern: string, read: Reader, when?: typeof afterClosed][] = [
   [words.ALL_DAY, plain({ kind: 'spans', spans: [{ open: 0, close: DAY_MINUTES }] })],
   [words.DAILY, plain({ kind: 'daily' })],
   [`(?:including|incl) ${words.OCCASIONAL_DAYS}`, () => []],
+  [words.HOLIDAY_SHIFT, () => []],
   [words.OCCASIONAL_DAYS, () => [NO_WEEKDAY]],
   [
     `(${WEEKDAY})(?:${TO}(${WEEKDAY}))?`,

@@ -28,11 +28,17 @@ const NTH = '(?:first|second|third|fourth|last|1st|2nd|3rd|4th)';
 
 /** Days that come round yearly or monthly, and so leave the weekly hours standing. */
 export const OCCASIONAL_DAYS = anyOf(
+  '(?:the )?days? (?:after|following) (?:a )?(?:(?:public|national) )?holidays?',
   `(?:m|mon|monday) holidays|${HOLIDAY_KIND}(?:holidays?|hols)(?: mondays?)?|ph`,
   "(?:christmas|xmas|new year(?:'?s)?)(?: (?:day|eve))?(?: (?:and|&) (?:day|eve))?",
   'easter(?: (?:sunday|monday|day))?|good friday|thanksgiving(?: day)?',
   "(?:boxing|may|labou?r|memorial|independence|veterans|columbus|patriots'?) day",
   `${NTH}(?:(?:, | and | & )${NTH})* ${WEEKDAY}(?: (?:of|in))?(?: (?:the|each|every) month| month)?`,
+);
+
+/** Where a weekly closure moves to in a holiday's week, as in "closed M (Tu if M is a holiday)". */
+export const HOLIDAY_SHIFT = anyOf(
+  `(?:or |closed )?(?:${WEEKDAY}|(?:the )?(?:next|following) day) (?:if|when) (?:${WEEKDAY}|it) (?:is|falls on) a ${HOLIDAY_KIND}holiday`,
 );
 
 export const CLOSED = anyOf('closed|shut|not open');
