@@ -1,6 +1,6 @@
 import { parseOpeningHours, STARTER_ATTRIBUTION, type LatLon, type Place } from '@walkday/core';
 import { GUIDE_ATTRIBUTION, type Candidate } from './candidate';
-import { slugify } from './names';
+import { nameKeys, slugify } from './names';
 import { readPrice } from './price';
 import { bestFirst, isWithinCity, themesOf } from './ranking';
 import { mergeDuplicates, PlaceIndex } from './same-place';
@@ -102,6 +102,18 @@ function confirmedByGuide({ place }: Draft, live: Candidate): Draft {
   return { place: updated, images: place.photoUrl ? [] : live.images };
 }
 
+/** A free roof terrace shares its article with the museum below, but not its hours or its price. */
+function isAboutItsHost(live: Candidate, place: Place): boolean {
+  const names = [place.title, place.localName].flatMap(nameKeys);
+  const isNamesake = [live.title, live.localName]
+    .flatMap(nameKeys)
+    .some(key => names.includes(key));
+  const hasItsOwnDoor =
+    readPrice(live.price).entry === 'ticketed' ||
+    (live.kind === 'museum' && place.kind !== 'museum');
+  return place.entry === 'free' && hasItsOwnDoor && !isNamesake;
+}
+
 function freeId(preferred: string, taken: Set<string>): string {
   let id = preferred;
   for (let copy = 2; taken.has(id); copy++) {
@@ -121,7 +133,11 @@ export function assembleDeck(parts: DeckParts): Draft[] {
     const { position, title, isGone } = candidate;
     const twin = starterIndex.find(candidate);
     if (twin) {
-      if (candidate.origin === 'listing' && !liveByStarterId.has(twin.id)) {
+      if (
+        candidate.origin === 'listing' &&
+        !liveByStarterId.has(twin.id) &&
+        !isAboutItsHost(candidate, twin)
+      ) {
         liveByStarterId.set(twin.id, candidate);
       }
     } else if (position && title && !isGone && isWithinCity(position, city)) {

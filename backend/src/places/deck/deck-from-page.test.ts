@@ -62,15 +62,33 @@ test.each([
   { name: 'The Castle Inn' },
   { hours: 'Permanently closed' },
   { content: 'Demolished in 2019.' },
+  { content: 'Sadly, this museum has closed down.' },
+  { name: 'Old Baths (demolished)' },
 ])('a sight with %j is left out', fields => {
   expect(placeOf(fields)).toBeUndefined();
+});
+
+test.each([
+  { content: 'Modern art in a power station that closed down in 1981.' },
+  { content: 'The prison no longer exists, but its square is lively.' },
+  { content: 'Demolished by the Swedes and rebuilt in 1660.' },
+  { hours: 'Daily 9-17 (the tower is permanently closed)' },
+])('a sight with %j is still there', fields => {
+  expect(placeOf(fields)).toMatchObject({ title: 'X', closedUntilFurtherNotice: false });
 });
 
 test('of things to do and buy, only lasting places and markets are kept', () => {
   const named = (template, ...names) => names.map(name => listing({ name, ...AT }, template));
   expect(
     titlesOf(
-      ...named('do', 'Botanical Garden', 'Golf Park', 'Cooking with us', 'Opera Week'),
+      ...named(
+        'do',
+        'Botanical Garden',
+        'Golf Park',
+        'Cooking with us',
+        'Opera Week',
+        'Symphony Hall',
+      ),
       listing({ name: 'Celtic Park', ...AT, content: 'A football ground.' }, 'do'),
       ...named('buy', 'Flea Market', 'Museum Shop', 'Christmas Market'),
       ...named('eat', 'Market Hall'),
@@ -104,6 +122,19 @@ test.each([
   ['Grand Bazaar', '', 'market'],
   ['Carnavalet', 'This is a museum in two mansions near the park.', 'museum'],
   ['Tabularium', 'Records of ancient Rome.', 'landmark'],
+  ['Clayton Library and Museum', '', 'museum'],
+  ['Hall of Champions Sports Museum', '', 'museum'],
+  ['Veterans Museum & Memorial Center', '', 'museum'],
+  ['Fountain at the National Museum', '', 'landmark'],
+  ['Museum Square', '', 'landmark'],
+  ['Glasgow Science Centre', '', 'museum'],
+  ['Getty Villa', 'Reopened in 2006. The museum shows Greek art.', 'museum'],
+  ['Getty Center', 'Set on a hilltop. It houses a fine collection of paintings.', 'museum'],
+  ['St Mary le Bow', '', 'sacred'],
+  ["Sant'Anselmo", '', 'sacred'],
+  ['St Pancras Station', '', 'other'],
+  ['Mission San Luis Rey', '', 'sacred'],
+  ['Box Hill', 'Great views across the downs.', 'viewpoint'],
   ['The Blob', 'Hard to describe.', 'other'],
 ])('%s (%s) is of the kind %s', (name, content, kind) => {
   expect(placeOf({ name, content }).kind).toBe(kind);

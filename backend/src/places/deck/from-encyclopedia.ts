@@ -1,4 +1,4 @@
-import { distanceMeters, type LatLon, type Place } from '@walkday/core';
+import { distanceMeters, type LatLon, type Place, type PlaceKind } from '@walkday/core';
 import { firstSentence, shorten } from '../../wiki/plain-text';
 import type { Item } from '../../wiki/wikidata';
 import type { Article, Introduction } from '../../wiki/wikipedia';
@@ -24,8 +24,15 @@ const BYTES_PER_SITELINK = 2500;
 const DESTROYED_BUILDING = 'Q19860854';
 // The guide rightly lists ruins that fell long ago, and may not have heard of a recent loss.
 const RECENT_LOSS_YEAR = 1990;
-const REFINES_WITHIN_METERS = 1000;
+// The middle of a long street or a large park may be far from the part worth seeing, so only what
+// is sure to be one building moves far.
+const refinesWithinMeters = (kind: PlaceKind) =>
+  kind === 'museum' || kind === 'sacred' ? 1000 : 250;
 const OTHER_SUBJECT_METERS = 25_000;
+
+/** "Museum" in "Museum in Rhodes, Greece". */
+const subjectOf = ({ description }: Article): string =>
+  description.split(/ (?:in|of|on|at|near) /, 1)[0] ?? '';
 
 export function withArticle(candidate: Candidate, article: Article | undefined): Candidate {
   if (!article) {
@@ -36,7 +43,7 @@ export function withArticle(candidate: Candidate, article: Article | undefined):
     wikipediaTitle: article.title,
     wikidataId: candidate.wikidataId || article.wikidataId,
     position: candidate.position ?? (candidate.hasNoSpot ? null : article.position),
-    kind: candidate.kind ?? kindFromWords(article.description),
+    kind: kindFromWords(candidate.title) ?? kindFromWords(subjectOf(article)) ?? candidate.kind,
     images: article.image ? [...candidate.images, article.image] : candidate.images,
     isHistoric: candidate.isHistoric || soundsHistoric(article.description),
     // Stands in until Wikidata gives the real count.
@@ -70,7 +77,7 @@ export function withItem(candidate: Candidate, item: Item | undefined): Candidat
 /** A nearby article as a candidate, when its title or description says that it is a sight. */
 export function candidateFromArticle(article: Article): Candidate[] {
   const title = withoutQualifier(article.title);
-  const [subject = ''] = article.description.split(/ (?:in|of|on|at|near) /, 1);
+  const subject = subjectOf(article);
   const kind = kindFromWords(title) ?? kindFromWords(subject);
   const isNoSight = [isEveryday, isPastime, isHospitality, isPassing].some(
     test => test(subject) || (test(title) && kind !== 'museum'),
@@ -110,9 +117,11 @@ export function withIntroduction(candidate: Candidate, intro: Introduction | und
   };
 }
 
-// Two decimals are a kilometre's guess.
+// Two decimals are a kilometre's guess, and so are whole minutes of arc, as in 41°54′N 12°29′E.
+const ROUGH_STEPS_PER_DEGREE = [100, 60];
+const isWhole = (value: number) => Math.abs(value - Math.round(value)) < 0.005;
 const isExact = ({ lat, lon }: LatLon) =>
-  [lat, lon].some(degrees => Number(degrees.toFixed(2)) !== degrees);
+  !ROUGH_STEPS_PER_DEGREE.some(steps => isWhole(lat * steps) && isWhole(lon * steps));
 
 /** A starter place with what its own article adds: the picture, the exact spot and its item. */
 export function starterWithArticle(place: Place, article: Article | undefined): Draft {
@@ -120,9 +129,8 @@ export function starterWithArticle(place: Place, article: Article | undefined): 
   if (!article || offset > OTHER_SUBJECT_METERS) {
     return { place, images: [] };
   }
-  // The middle of a long street or a large park may be far from the part worth seeing.
   const { position } = article;
-  const refines = position && isExact(position) && offset <= REFINES_WITHIN_METERS;
+  const refines = position && isExact(position) && offset <= refinesWithinMeters(place.kind);
   return {
     place: { ...place, ...(refines && position), wikipediaTitle: article.title },
     images: article.image ? [article.image] : [],

@@ -9,10 +9,13 @@ import {
   type TextSource,
 } from './candidate';
 import {
+  isAuditorium,
   isHospitality,
+  isMarkedGone,
   isPassing,
   isPassingSection,
   isPastime,
+  kindFromHints,
   kindFromSentence,
   kindFromWords,
   saysItIsGone,
@@ -38,7 +41,12 @@ function isLastingPlace({ type, headings, fields }: Listing): boolean {
     case 'see':
       return true;
     case 'do':
-      return kind !== null && !isPastime(name) && !VENUE.test(firstSentence(fields.content ?? ''));
+      return (
+        kind !== null &&
+        !isPastime(name) &&
+        !isAuditorium(name) &&
+        !VENUE.test(firstSentence(fields.content ?? ''))
+      );
     case 'buy':
       return kind === 'market';
   }
@@ -58,6 +66,7 @@ function fromListing({ fields, position, headings }: Listing, source: TextSource
   const { name = '', alt = '', hours = '', wikidata = '', wikipedia = '', image } = fields;
   const content = asSentence(fields.content ?? fields.description ?? '');
   const opening = firstSentence(content);
+  const summary = shorten(content, MAX_SUMMARY_LENGTH);
   return makeCandidate({
     origin: 'listing',
     title: name,
@@ -67,20 +76,21 @@ function fromListing({ fields, position, headings }: Listing, source: TextSource
       kindFromWords(alt) ??
       kindFromWords(withoutQualifier(wikipedia)) ??
       kindFromSentence(opening) ??
-      kindFromWords(headings.slice(1).at(-1)?.replace(/e?s\b/g, '') ?? ''),
+      kindFromWords(headings.slice(1).at(-1)?.replace(/e?s\b/g, '') ?? '') ??
+      kindFromHints(name, summary),
     position,
     hasNoSpot: fields.lat?.toUpperCase() === 'NA',
     // One malformed id would fail a whole batch.
     wikidataId: /^Q[1-9]\d{0,9}$/i.test(wikidata) ? wikidata.toUpperCase() : '',
     wikipediaTitle: wikipedia.replaceAll('_', ' '),
     images: image ? [image] : [],
-    summary: shorten(content, MAX_SUMMARY_LENGTH),
+    summary,
     source,
     hoursText: hours.length <= MAX_HOURS_LENGTH ? hours : '',
     price: fields.price ?? '',
     website: websiteOf(fields.url),
     isHistoric: soundsHistoric(`${name} ${content}`),
-    isGone: [name, alt, hours, opening].some(saysItIsGone),
+    isGone: [name, alt].some(isMarkedGone) || [hours, opening].some(saysItIsGone),
     textLength: content.length,
   });
 }

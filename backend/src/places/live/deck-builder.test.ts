@@ -69,6 +69,28 @@ test('starter places get photos and exact coordinates though the guide fails', a
   });
 });
 
+test.each([
+  ['Pantheon', 'whole minutes of arc', () => ({ lat: 41.9, lon: 12.483333 })],
+  ['Villa Borghese', 'the middle of a park', ({ lat, lon }) => ({ lat: lat + 0.0051, lon })],
+])('%s is not moved to %s', async (title, _spot, spotOf) => {
+  const starter = await addStarterArticles(wiki, 'rome');
+  const place = starter.find(one => one.title.startsWith(title));
+  wiki.content.wikipedia[place.wikipediaTitle].coordinates = [spotOf(place)];
+  const { lat, lon } = place;
+  expect((await deckOf(ROME)).find(({ id }) => id === place.id)).toMatchObject({ lat, lon });
+});
+
+test('a free terrace takes no hours or price from the museum that shares its article', async () => {
+  const starter = await addStarterArticles(wiki, 'rome');
+  const { id, wikipediaTitle, hours, summary } = starter.find(
+    one => one.title === 'Pincio Terrace',
+  );
+  const museum = { wikipedia: wikipediaTitle, hours: 'Tu-Su 10:00-17:00', price: '€15' };
+  guideOf(ROME, listing({ name: 'Hill Museum', lat: 41.911, long: 12.479, ...museum }));
+  const terrace = (await deckOf(ROME)).find(place => place.id === id);
+  expect(terrace).toMatchObject({ hours, summary, entry: 'free', priceText: null });
+});
+
 test('an article about a namesake elsewhere lends a starter place nothing', async () => {
   const [first] = await addStarterArticles(wiki, 'rome');
   wiki.content.wikipedia[first.wikipediaTitle].coordinates = [{ lat: 48.8462, lon: 2.3464 }];
