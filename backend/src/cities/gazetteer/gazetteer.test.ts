@@ -87,6 +87,7 @@ test.each([
   ['Busan', '부산'],
   ['Longyan', '龙岩'],
   ['Lviv', 'Львів'],
+  ['Kyiv', 'Київ'],
   ['Novosibirsk', 'Новосибирск'],
   ['Gdansk', 'Gdańsk'],
 ])('without Wikidata, %s is locally %s', (query, localName) => {

@@ -19,7 +19,7 @@ const ALPHABETS: Record<string, string> = {
 };
 
 /** Without these, the Russian spelling of a Ukrainian city would sound as close as its own. */
-const UKRAINIAN_SOUNDS = { и: 'y', г: 'h', Г: 'H' };
+const UKRAINIAN_SOUNDS = { и: 'y', ї: 'i', г: 'h', Г: 'H' };
 
 /**
  * The gazetteer marks no languages, so this is the name in the country's own letters that sounds
