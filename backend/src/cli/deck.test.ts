@@ -23,6 +23,13 @@ test.each([
   expect([status, JSON.parse(stdout)]).toMatchObject([0, places]);
 });
 
+test.each(['deck', 'router:build'])('%s looks for a file where it was called from', script => {
+  const root = path.join(__dirname, '../../..');
+  const args = ['--prefix', root, 'run', '-s', script, '--', 'absent'];
+  const { stderr } = spawnSync('npm', args, { cwd: folder, encoding: 'utf8' });
+  expect(stderr).toContain(path.join(path.basename(folder), 'absent'));
+});
+
 test.each([
   [undefined, /^Cannot read .*absent.*no such file.*\n$/],
   [Buffer.from([0xff, 0xd8, 0xff]), /^Cannot read .*utf-8\n$/],

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Place } from '@walkday/core';
 import { deckFromPage } from '../places/deck/deck-from-page';
 import { slugify } from '../places/deck/names';
+import { typedPath } from './typed-path';
 
 function readText(file: string): string {
   try {
@@ -29,8 +30,7 @@ function placesIn(files: string[]): Place[] {
   const sourcesByCity = new Map<string, string>();
   for (const file of files) {
     const cityId = cityIdOf(file);
-    // npm runs scripts from the repository's root, wherever it was called.
-    const source = readText(path.resolve(process.env.INIT_CWD ?? '', file));
+    const source = readText(typedPath(file, 'deck'));
     sourcesByCity.set(cityId, `${sourcesByCity.get(cityId) ?? ''}\n${source}`);
   }
   return [...sourcesByCity].flatMap(([cityId, source]) => deckFromPage(source, cityId));

@@ -47,6 +47,11 @@ export async function serve(settings: Settings): Promise<void> {
     throw new StartupError(`Cannot listen on HOST ${host}, PORT ${port}: ${reason}`);
   }
   stopOnSignal(app);
+  if (!settings.offline && !settings.operatorContact) {
+    console.warn(
+      'Set OPERATOR_CONTACT, or Wikimedia allows 10 calls a minute and decks fill slowly',
+    );
+  }
   const { port: boundPort } = server.address() as AddressInfo;
   console.log(`Ready at http://${isIPv6(host) ? `[${host}]` : host}:${boundPort}`);
 }
