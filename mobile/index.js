@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
@@ -5,4 +6,4 @@ import { createStore } from './src/store/createStore';
 
 const store = createStore();
 
-AppRegistry.registerComponent(name, () => () => <App store={store} />);
+AppRegistry.registerComponent(name, () => () => createElement(App, { store }));
