@@ -6,3 +6,4 @@ export * from './photoSize';
 export * from './photoTime';
 export * from './recapDay';
 export * from './recapEdits';
+export type { Measure } from './visitTimes';

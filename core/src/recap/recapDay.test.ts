@@ -1,7 +1,8 @@
 import { makePlace, ROME } from '../../test/fixtures';
 import { HOTEL, ROME_SIGHTS, walkedTrip } from '../../test/walkedTrip';
 import { decodePolyline, encodePolyline, estimateLeg } from '../geo';
-import { recapDayOf, tickStop } from '.';
+import { arriveAtStop, carryOn, completeTrip } from '../guidance';
+import { recapDayOf, stopAt, tickStop } from '.';
 
 const withStop = (trip, index, fields) => ({
   ...trip,
@@ -73,6 +74,46 @@ test('a break is no stop, and leaves the leg after it routed', () => {
 test('a day that was ended next morning counts only to the end of its last visit', () => {
   const day = recapDayOf(walkedTrip({ reached: 2, endedAt: '2027-01-07T07:00:00.000Z' }));
   expect(day.minutesOut).toEqual({ value: 135, estimated: true });
+});
+
+test('a day that was ended as it began, or tapped through, takes its planned length', () => {
+  const began = walkedTrip({ reached: 1, endedAt: '2027-01-06T08:40:20.000Z' });
+  expect(recapDayOf(began).minutesOut).toEqual({ value: 60, estimated: true });
+
+  const trip = walkedTrip({ endedAt: '2027-01-06T17:07:00.000Z' });
+  const stops = trip.stops.map((stop, at) => ({
+    ...stop,
+    arrivedAt: `2027-01-06T17:0${at}:00.000Z`,
+  }));
+  expect(recapDayOf({ ...trip, stops }).minutesOut).toEqual({ value: 435, estimated: true });
+});
+
+describe('a walk that is left unfinished, with Go pressed next morning', () => {
+  const now = Date.parse('2027-01-07T07:00:00Z');
+  const minutesLater = minutes => now + minutes * 60_000;
+  const resumed = () =>
+    carryOn(walkedTrip({ reached: 2, state: 'active', endedAt: null }), null, {
+      now,
+      walkTimes: null,
+    });
+
+  test('and ended at once keeps its own date, sunset and times', () => {
+    const trip = tickStop(completeTrip(resumed(), minutesLater(1)), 'rome-3', true);
+    const day = recapDayOf(trip);
+    const walk = trip.stops[2].walkMinutesFromPrev;
+    expect([day.date, day.dayEnd.clock]).toEqual(['2027-01-06', '16:54']);
+    expect(day.visited[2].arrival).toBe(Date.parse('2027-01-06T10:55:00Z') + walk * 60_000);
+    expect(day.minutesOut).toEqual({ value: 195 + walk, estimated: true });
+  });
+
+  test('and walked on counts no night, and gives no stop the photos of the evening', () => {
+    const trip = completeTrip(arriveAtStop(resumed(), 'rome-3', now), minutesLater(50));
+    const day = recapDayOf(trip);
+    const walk = trip.stops[2].walkMinutesFromPrev;
+    expect(day.date).toBe('2027-01-06');
+    expect(day.minutesOut).toEqual({ value: 135 + walk + 50, estimated: true });
+    expect(stopAt(day, Date.parse('2027-01-06T20:00:00Z'))).toBeNull();
+  });
 });
 
 test('with no stop visited it claims nothing', () => {

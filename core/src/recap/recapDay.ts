@@ -2,36 +2,30 @@ import { estimateMeters } from '../geo/estimate';
 import { decodePolyline, encodePolyline } from '../geo/polyline';
 import { distanceMeters } from '../geo/sphere';
 import type { Place } from '../model/place';
-import type { Clock, Instant } from '../model/primitives';
-import type { Stop, Trip } from '../model/trip';
+import type { Clock, LocalDate } from '../model/primitives';
+import type { Trip } from '../model/trip';
 import type { SketchLeg, SketchRoute } from '../sketch';
 import { MINUTE_MS } from '../time/calendar';
-import { cityClock } from '../time/cityTime';
+import { cityClock, cityDate } from '../time/cityTime';
 import { dayEndOf, type DayEnd } from '../time/dayEnd';
 import { placeInTrip, plannedArrivalOf } from '../trip';
+import { minutesOutOf, visitEndOf, type Measure, type TimedStop } from './visitTimes';
 
-export interface RecapStop {
-  stop: Stop;
+export interface RecapStop extends TimedStop {
   place: Place;
   /** Its number among the visited stops, from 1. Null for one that was not visited. */
   number: number | null;
-  arrival: Instant;
   clock: Clock;
-  /** No arrival was marked, so the time is the plan's. */
-  timeIsPlanned: boolean;
 }
 
 export interface VisitedStop extends RecapStop {
   number: number;
 }
 
-export interface Measure {
-  value: number;
-  estimated: boolean;
-}
-
 /** What happened on a trip, and nothing that was only planned. */
 export interface RecapDay {
+  /** The day of most of its arrivals. */
+  date: LocalDate;
   stops: RecapStop[];
   visited: VisitedStop[];
   /** From stop 1, never from where the traveller set out. */
@@ -43,16 +37,38 @@ export interface RecapDay {
 
 /** A router starts a leg on the nearest path, which for a park is some way from its centre. */
 const LEG_START_METERS = 250;
-/** A day that was ended this long after its last visit should have finished was ended from home. */
-const LINGERING_MS = 60 * MINUTE_MS;
+
+const arrivalDatesOf = ({ stops, city }: Trip): LocalDate[] =>
+  stops
+    .flatMap(({ arrivedAt }) => (arrivedAt ? cityDate(Date.parse(arrivedAt), city.timezone) : []))
+    .sort();
+
+/** Go moves a trip to the day that it is pressed on, even if only to end yesterday's walk. */
+function dateWalked(trip: Trip): LocalDate {
+  const dates = arrivalDatesOf(trip);
+  return dates[Math.floor((dates.length - 1) / 2)] ?? trip.date;
+}
+
+function timedStops(trip: Trip): TimedStop[] {
+  // A plan that was moved to a day on which nobody walked has only its lengths left to go by.
+  const isPlanStale = (arrivalDatesOf(trip).at(-1) ?? trip.date) < trip.date;
+  const timed: TimedStop[] = [];
+  for (const stop of trip.stops) {
+    const before = isPlanStale ? timed.at(-1) : undefined;
+    const planned = before
+      ? visitEndOf(before) + stop.walkMinutesFromPrev * MINUTE_MS
+      : plannedArrivalOf({ ...trip, date: isPlanStale ? dateWalked(trip) : trip.date }, stop);
+    const arrival = stop.arrivedAt ? Date.parse(stop.arrivedAt) : planned;
+    timed.push({ stop, arrival, timeIsPlanned: !stop.arrivedAt });
+  }
+  return timed;
+}
 
 /** In the plan's order, except that stops reached out of turn stand in the order that they were. */
 function stopsInOrder(trip: Trip): Omit<RecapStop, 'number'>[] {
-  const planned = trip.stops.flatMap(stop => {
-    const place = placeInTrip(trip, stop.placeId);
-    const arrival = stop.arrivedAt ? Date.parse(stop.arrivedAt) : plannedArrivalOf(trip, stop);
-    const clock = cityClock(arrival, trip.city.timezone);
-    return place ? [{ stop, place, arrival, clock, timeIsPlanned: !stop.arrivedAt }] : [];
+  const planned = timedStops(trip).flatMap(timed => {
+    const place = placeInTrip(trip, timed.stop.placeId);
+    return place ? [{ ...timed, place, clock: cityClock(timed.arrival, trip.city.timezone) }] : [];
   });
   const reached = planned.filter(stop => !stop.timeIsPlanned).sort((a, b) => a.arrival - b.arrival);
   return planned.map(stop => (stop.timeIsPlanned ? stop : reached.shift()!));
@@ -80,24 +96,6 @@ function legBetween(trip: Trip, from: RecapStop, { stop, place }: RecapStop) {
   };
 }
 
-export const visitEndOf = ({ arrival, stop, timeIsPlanned }: RecapStop): Instant =>
-  arrival + ((timeIsPlanned ? stop.waitMinutes : 0) + stop.visitMinutes) * MINUTE_MS;
-
-function minutesOutOf(trip: Trip, visited: readonly RecapStop[]): Measure {
-  const byTime = [...visited].sort((a, b) => a.arrival - b.arrival);
-  const [first, last] = [byTime[0], byTime.at(-1)];
-  if (!first || !last) {
-    return { value: 0, estimated: false };
-  }
-  const ended = trip.endedAt ? Date.parse(trip.endedAt) : Infinity;
-  const endIsKnown =
-    !last.timeIsPlanned && ended >= last.arrival && ended <= visitEndOf(last) + LINGERING_MS;
-  return {
-    value: Math.round(((endIsKnown ? ended : visitEndOf(last)) - first.arrival) / MINUTE_MS),
-    estimated: first.timeIsPlanned || !endIsKnown,
-  };
-}
-
 export function recapDayOf(trip: Trip): RecapDay {
   let count = 0;
   const stops = stopsInOrder(trip).map((stop): RecapStop => {
@@ -106,7 +104,9 @@ export function recapDayOf(trip: Trip): RecapDay {
   });
   const visited = stops.filter((stop): stop is VisitedStop => stop.number !== null);
   const legs = visited.slice(1).map((stop, index) => legBetween(trip, visited[index]!, stop));
+  const date = dateWalked(trip);
   return {
+    date,
     stops,
     visited,
     route: {
@@ -121,7 +121,7 @@ export function recapDayOf(trip: Trip): RecapDay {
       value: legs.reduce((total, leg) => total + leg.meters, 0),
       estimated: legs.some(leg => !leg.isMeasured),
     },
-    minutesOut: minutesOutOf(trip, visited),
-    dayEnd: dayEndOf(trip.city, trip.date),
+    minutesOut: minutesOutOf(visited, trip.endedAt ? Date.parse(trip.endedAt) : null),
+    dayEnd: dayEndOf(trip.city, date),
   };
 }

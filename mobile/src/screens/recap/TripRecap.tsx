@@ -68,7 +68,7 @@ export function TripRecap({ trip }: { trip: Trip }) {
   };
 
   const header = (
-    <Header title={t('recap.title')} subtitle={joinFacts(trip.city.name, formatDate(trip.date))}>
+    <Header title={t('recap.title')} subtitle={joinFacts(trip.city.name, formatDate(day.date))}>
       <IconButton
         icon="image-plus"
         label={t('recap.addPhotos')}

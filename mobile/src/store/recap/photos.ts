@@ -28,7 +28,9 @@ export interface ImportProgress {
 const ID_LENGTH = 20;
 
 /** The day's own photos lead, oldest first, so that one of them is the cover. */
-function inOrderTaken(photos: readonly PickedPhoto[], { city, date }: Trip) {
+function inOrderTaken(photos: readonly PickedPhoto[], trip: Trip) {
+  const { city } = trip;
+  const { date } = recapDayOf(trip);
   return photos
     .map((photo, index) => {
       const at = photoInstantOf(photo.takenAt, city.timezone);

@@ -85,7 +85,7 @@ function titlesOf({ city, recap }: Trip) {
 
 export const cardContentOf = (trip: Trip, day: RecapDay, pictures: CardPicture[]): CardContent => ({
   ...titlesOf(trip),
-  date: formatDate(trip.date, 'long').toUpperCase(),
+  date: formatDate(day.date, 'long').toUpperCase(),
   imprint: t('recap.card.imprint').toUpperCase(),
   note: shortened(trip.recap.note, MAX_RECAP_NOTE),
   stopNames: day.visited.map(stop => stop.place.title),
@@ -101,7 +101,7 @@ export const cardContentOf = (trip: Trip, day: RecapDay, pictures: CardPicture[]
 export function shareWordsOf(trip: Trip, day: RecapDay, shown: readonly CardPicture[]) {
   const { title, subtitle } = titlesOf(trip);
   const paragraphs = [
-    [joinFacts(title, subtitle), formatDate(trip.date, 'long'), trip.recap.note.trim()],
+    [joinFacts(title, subtitle), formatDate(day.date, 'long'), trip.recap.note.trim()],
     day.visited.map(({ number, place }) => `${number}. ${place.title}`),
     [
       ...creditedIn(shown).flatMap(({ place, author, licence, licenceUrl, sourceUrl }) => [
@@ -116,7 +116,7 @@ export function shareWordsOf(trip: Trip, day: RecapDay, shown: readonly CardPict
   ];
   return {
     title,
-    fileName: `${trip.cityId}-${trip.date}-${trip.recap.size}.jpg`,
+    fileName: `${trip.cityId}-${day.date}-${trip.recap.size}.jpg`,
     message: paragraphs
       .map(lines => lines.filter(Boolean).join('\n'))
       .filter(Boolean)
