@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Image, PixelRatio, Platform } from 'react-native';
+import { Image, PixelRatio, Platform, StyleSheet } from 'react-native';
 import FastImage from 'react-native-fast-image';
 import { FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
@@ -98,6 +98,15 @@ test.each([
     ratio.mockRestore();
   },
 );
+
+test('each line fits its box however Android rounds them, or it would shrink the text', async () => {
+  await openRecap();
+  const tooTall = screen.getAllByTestId('card-line', HIDDEN).filter(line => {
+    const { lineHeight, height } = StyleSheet.flatten(line.props.style);
+    return Math.ceil(lineHeight * PixelRatio.get()) > Math.floor(height * PixelRatio.get());
+  });
+  expect(tooTall.map(line => line.props.children)).toEqual([]);
+});
 
 test('it waits for a photo to be drawn, then prints its credit and shares its links', async () => {
   await openRecap(withPantheonPhoto());

@@ -11,8 +11,13 @@ const FACES: Record<CardFace, TextStyle> = {
   small: { fontFamily: fonts.body },
 };
 
-/** In ems. A line is drawn in a box taller than its frame, so that no accent or tail is clipped. */
-const BOX_HEIGHT = 1.8;
+/** In ems. A line is drawn taller than its frame, so that no accent or tail is clipped. */
+const LINE_HEIGHT = 1.8;
+/**
+ * In pixels. Android rounds a line's height up and its box's either way, and shrinks the text to
+ * its least size when the line then doesn't fit.
+ */
+const ROOM_UNDER_LINE = 3;
 
 interface CardLineProps {
   line: CardText;
@@ -22,8 +27,12 @@ interface CardLineProps {
 
 export function CardLine({ line, color, scale }: CardLineProps) {
   const { text, frame, face, size, align, tracking } = line;
-  const height = size * BOX_HEIGHT;
-  const box = { ...frame, y: frame.y + (frame.height - height) / 2, height };
+  const height = size * LINE_HEIGHT;
+  const box = {
+    ...frame,
+    y: frame.y + (frame.height - height) / 2,
+    height: height + ROOM_UNDER_LINE,
+  };
   const type: TextStyle = {
     color,
     fontSize: size * scale,
