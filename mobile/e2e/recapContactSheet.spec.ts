@@ -70,9 +70,26 @@ test('a day whose places have photos', async ({ page }) => {
   await drawSheet(page, 'places', [0]);
 });
 
+test('a day that runs north, with no routed line', async ({ page }) => {
+  const places = [
+    ['Archbasilica of Saint John Lateran', 'sacred', 41.8858, 12.5057],
+    ['Basilica of Santa Maria Maggiore', 'sacred', 41.8975, 12.4984],
+    ['Trevi Fountain', 'landmark', 41.9009, 12.4833],
+    ['Spanish Steps', 'landmark', 41.9059, 12.4828],
+    ['Borghese Gallery', 'museum', 41.9142, 12.4922],
+  ].map(([title, kind, lat, lon], index) => ({ ...ROME_SIGHTS[index], title, kind, lat, lon }));
+  await openRecap(page, walkedTrip({ places, routed: false }));
+  await drawSheet(page, 'north', [3]);
+});
+
 test('the wordiest day', async ({ page }) => {
   await openRecap(page, wordyTrip());
   await drawSheet(page, 'wordy', [12]);
+});
+
+test("a free traveller's two stops", async ({ page }) => {
+  await openRecap(page, walkedTrip({ reached: 2 }));
+  await drawSheet(page, 'pair', [0]);
 });
 
 test('a day of one stop', async ({ page }) => {

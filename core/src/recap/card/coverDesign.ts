@@ -12,7 +12,7 @@ export function coverDesign(content: CardContent, page: Page): CardLayout | null
   const foot = footer(content, shown, page);
   const coverPage = {
     ...page,
-    type: { ...page.type, title: page.type.title * 1.15, stop: page.type.stop * 0.9 },
+    type: { ...page.type, title: page.type.title * 1.15, stop: page.type.stop * 0.92 },
   };
   const band = itinerary(content, coverPage, isStory ? 230 : 130, isStory ? 420 : 250);
 

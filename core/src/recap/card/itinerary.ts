@@ -15,41 +15,53 @@ interface Itinerary {
   at: (x: number, y: number) => { list: Block; map: CardMap };
 }
 
-/** The route beside the list of stops, in a band as low as the list allows. */
+/** One stop has no route, so its pin stands before its name. */
+function loneStop(content: CardContent, page: Page, most: number): Itinerary {
+  const { measure, gap, type } = page;
+  const [side, indent] = [2 * type.pin, 2 * type.pin + gap / 2];
+  const list = stopList(content.stopNames, { width: measure - indent, height: most }, type.stop);
+  const height = Math.max(side, list.height);
+  return {
+    height,
+    at: (x, y) => ({
+      list: moved(list, x + indent, y + (height - list.height) / 2),
+      map: plainMap(content, { x, y, width: side, height }, page),
+    }),
+  };
+}
+
+/** The stops on the left margin and the route on the right, in a band as low as the list allows. */
 export function itinerary(
   content: CardContent,
   page: Page,
   least: number,
   most: number,
 ): Itinerary {
+  const { stopNames, route } = content;
+  if (stopNames.length === 1) {
+    return loneStop(content, page, most);
+  }
   const { measure, gap, type } = page;
-  const isOneStop = content.stopNames.length === 1;
-  const wanted = isOneStop
-    ? (2 * type.pin) / measure
-    : Math.min(0.48, Math.max(0.3, (sketchAspectOf(content.route) * least) / measure));
-  const gutter = isOneStop ? gap / 2 : gap * 1.3;
-  const split = (share: number, height: number) => {
-    const box = { width: measure * (1 - share) - gutter, height };
-    return { mapWidth: measure * share, list: stopList(content.stopNames, box, type.stop) };
-  };
+  const aspect = sketchAspectOf(route);
+  const wanted = Math.min(0.48, Math.max(0.3, (aspect * least) / measure));
+  const listBeside = (mapShare: number, height: number) =>
+    stopList(stopNames, { width: measure * (1 - mapShare) - gap, height }, type.stop);
   // The list gets more height, then more width, before its type gets small.
-  let band = split(wanted, least);
-  if (band.list.size < type.stop * 0.84) {
-    band = split(Math.min(wanted, 0.36), (least + most) / 2);
+  let list = listBeside(wanted, least);
+  if (list.size < type.stop * 0.9) {
+    list = listBeside(Math.min(wanted, 0.36), (least + most) / 2);
   }
-  if (band.list.size < type.stop * 0.78) {
-    band = split(Math.min(wanted, 0.26), most);
+  if (list.size < type.stop * 0.78) {
+    list = listBeside(Math.min(wanted, 0.26), most);
   }
-  const { mapWidth, list } = band;
-  const mapHeight = isOneStop
-    ? 2 * type.pin
-    : Math.max(120, least * Math.min(1, content.stopNames.length / 4));
-  const height = Math.max(mapHeight, list.height);
+  const height = Math.max(120, least * Math.min(1, stopNames.length / 4), list.height);
+  // A narrow route keeps to the right, and doesn't float in the middle of the band.
+  const width = Math.min(measure - list.width - gap, Math.max(1, aspect) * height);
   return {
     height,
     at: (x, y) => ({
-      list: moved(list, x + mapWidth + gutter, y + (height - list.height) / 2),
-      map: plainMap(content, { x, y, width: mapWidth, height }, page),
+      list: moved(list, x, y + (height - list.height) / 2),
+      map: plainMap(content, { x: x + measure - width, y, width, height }, page),
     }),
   };
 }

@@ -21,7 +21,7 @@ function tiled(content: CardContent, shown: CardPicture[], area: Rect, page: Pag
     const isFirstOfStop = shown.findIndex(other => other.stopNumber === stopNumber) === index;
     const size = page.type.credits + 1;
     const caption =
-      stopNumber !== null && isFirstOfStop
+      stopNumber !== null && isFirstOfStop && content.stopNames.length > 1
         ? tileCaption(stopNumber, content.stopNames[stopNumber - 1] ?? '', tiles[index]!, size)
         : null;
     return { picture, frame: tiles[index]!, shape: 'tile', caption };

@@ -204,6 +204,17 @@ test.each(CARD_SIZES)("a %s journal shows each of the traveller's photos, up to 
   }
 });
 
+test('a square card gives a route that runs north the whole height, beside its stops', () => {
+  const points = [0, 0.01, 0.02].map(lat => ({ lat, lon: 0 }));
+  const content = contentOf({ names: ['A', 'B', 'C'], points, shapes: [], subtitle: 'Roma' });
+  const { map, texts } = layoutCard(content, 'route', 'square');
+  const { x, y, width, height } = map.panel;
+  const beside = { x: x + width, y, width: 1080, height };
+  expect(texts.filter(line => holds(beside, line.frame)).map(line => line.text)).toEqual([
+    ...'1A2B3C',
+  ]);
+});
+
 test('a line in Arabic or Hebrew starts at the right margin', () => {
   const day = { names: ['A'], points: [{ lat: 0, lon: 0 }], shapes: [], subtitle: 'Roma' };
   const alignOf = note =>

@@ -2,22 +2,23 @@ import type { CardSize } from '../../model/recap';
 import { CARD_HEIGHTS, CARD_WIDTH } from './cardTypes';
 
 const TYPE_SIZES = {
-  story: { date: 25, title: 176, subtitle: 54, note: 42, stop: 33, figure: 62, label: 25, pin: 23 },
+  story: { date: 27, title: 176, subtitle: 54, note: 42, stop: 34, figure: 62, label: 27, pin: 23 },
   square: {
-    date: 21,
+    date: 23,
     title: 112,
     subtitle: 40,
     note: 30,
-    stop: 25,
+    stop: 27,
     figure: 44,
-    label: 20,
+    label: 22,
     pin: 17,
   },
 };
 
 const MARGINS = {
-  story: { side: 72, top: 104, bottom: 84, gap: 36, credits: 21 },
-  square: { side: 56, top: 50, bottom: 42, gap: 24, credits: 18 },
+  // Apps that show a story lay the poster's name over its top.
+  story: { side: 72, top: 136, bottom: 72, gap: 36, credits: 23 },
+  square: { side: 56, top: 50, bottom: 42, gap: 24, credits: 20 },
 };
 
 /** The measures that every design shares. */

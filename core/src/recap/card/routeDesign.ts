@@ -1,5 +1,5 @@
-import { layoutSketch } from '../../sketch';
-import { inset, merged, moved, stacked, textLines } from './block';
+import { layoutSketch, sketchAspectOf } from '../../sketch';
+import { EMPTY, inset, merged, moved, stacked, textLines } from './block';
 import type { CardPicture } from './cardPictures';
 import type { CardContent, CardLayout, Rect } from './cardTypes';
 import { footer } from './footer';
@@ -9,6 +9,10 @@ import type { Page } from './page';
 import { stopList } from './stopList';
 
 const LEGEND_WIDTH = 170;
+/** Width over height. A wider route is drawn larger across the whole of a square card. */
+const WIDEST_BESIDE = 1.5;
+/** How much of the map its pictures would cover at their largest. */
+const PICTURED_SHARE = 0.4;
 
 /** A round distance that is at most as long as the legend. */
 function roundMeters(unitsPerMeter: number): number {
@@ -42,6 +46,9 @@ function legendOf(content: CardContent, panel: Rect, unitsPerMeter: number, { ty
   return { scaleBar, northArrow, labels, keepClear };
 }
 
+/** A lone pin has no scale and no direction. */
+const NO_LEGEND = { scaleBar: null, northArrow: null, labels: EMPTY, keepClear: [] };
+
 /** One picture a stop. The traveller's spare photos make up the number before any place's do. */
 function picturesFor({ pictures }: CardContent, most: number): CardPicture[] {
   const leads = (picture: CardPicture) =>
@@ -55,33 +62,70 @@ function picturesFor({ pictures }: CardContent, most: number): CardPicture[] {
   );
 }
 
+/** The map over the traveller's line and the stops. */
+function mapAbove(content: CardContent, body: Rect, page: Page) {
+  const { stopNames } = content;
+  const box = { width: body.width, height: page.height * 0.2 };
+  const columns = Math.min(stopNames.length, page.isStory ? 2 : 3);
+  const names = stopList(stopNames, box, page.type.stop, columns);
+  const words = stacked(page.gap * 0.7, noteBlock(content, page), names);
+  return {
+    panel: { ...body, height: Math.floor(body.height - words.height - page.gap) },
+    words: moved(words, body.x, body.y + body.height - words.height),
+  };
+}
+
+/** The map beside the stops, over the traveller's line. Null when the stops would be too small. */
+function mapBeside(content: CardContent, body: Rect, page: Page) {
+  const note = noteBlock(content, page);
+  const height = Math.floor(body.height - (note.height && note.height + page.gap * 0.7));
+  const names = stopList(content.stopNames, { width: body.width * 0.34, height }, page.type.stop);
+  const width = Math.floor(body.width - names.width - page.gap);
+  const words = merged(
+    moved(names, body.x + width + page.gap, body.y + height - names.height),
+    moved(note, body.x, body.y + body.height - note.height),
+  );
+  return names.size < page.type.label ? null : { panel: { ...body, width, height }, words };
+}
+
 /** The route as an illustrated map, with pictures set beside their stops. */
 export function routeDesign(content: CardContent, page: Page): CardLayout | null {
   const { width, height, left, top, bottom, measure, gap, type, isStory } = page;
   const offered = picturesFor(content, isStory ? 6 : 4);
   const head = heading(content, page);
   const stops = content.stopNames.length;
-  const box = { width: measure, height: height * 0.2 };
-  const names = stopList(content.stopNames, box, type.stop, Math.min(stops, isStory ? 2 : 3));
-  const list = stacked(gap * 0.7, noteBlock(content, page), names);
-  const listTop = bottom - footer(content, offered, page).height - gap - list.height;
   const y = Math.round(top + head.height + gap * 0.7);
-  const panel = { x: left, y, width: measure, height: Math.floor(listTop - gap - y) };
-  if (panel.height < Math.max(height * page.leastHeroShare, 220)) {
+  const footTop = bottom - footer(content, offered, page).height;
+  const body = { x: left, y, width: measure, height: footTop - gap - y };
+  const leastHeight = Math.max(height * page.leastHeroShare, 220);
+  if (body.height < leastHeight) {
+    return null;
+  }
+  // A square's map is a low strip, in which a route that runs north would be tiny.
+  const runsNorth = !isStory && stops > 1 && sketchAspectOf(content.route) < WIDEST_BESIDE;
+  const { panel, words } =
+    (runsNorth && mapBeside(content, body, page)) || mapAbove(content, body, page);
+  if (panel.height < leastHeight) {
     return null;
   }
 
   const margin = type.label * 1.6;
   const ground = { ...inset(panel, margin), height: panel.height - margin - type.label * 3.4 };
   const pinRadius = type.pin * (stops > 10 ? 1.05 : 1.3);
-  // A single stop stands under its picture, which then fills the map.
+  // A few pictures grow to fill the map, and a single stop stands under its picture.
+  const sharedRadius = Math.sqrt(
+    (panel.width * panel.height * PICTURED_SHARE) / offered.length / Math.PI,
+  );
   const radius =
-    stops === 1 ? Math.min(ground.height * 0.38, 380) : Math.min(panel.height * 0.23, 150);
+    stops === 1
+      ? Math.min(ground.height * 0.38, 380)
+      : Math.max(sharedRadius, Math.min(panel.height * 0.23, 150));
   const drop = stops === 1 ? Math.min(2 * radius, ground.height - 2 * pinRadius) : 0;
   const frame = { ...ground, y: ground.y + drop, height: ground.height - drop };
-  const padding = Math.min(frame.height, frame.width) * 0.03;
+  const padding = Math.min(frame.height, frame.width) * (stops <= 3 ? 0.12 : 0.03);
   const sketch = layoutSketch(content.route, { ...frame, pinRadius, padding });
-  const { labels, keepClear, ...legend } = legendOf(content, panel, sketch.unitsPerMeter, page);
+  const { labels, keepClear, ...legend } =
+    stops === 1 ? NO_LEGEND : legendOf(content, panel, sketch.unitsPerMeter, page);
 
   const { pictures, leaders } = medallions(offered, { frame, sketch }, panel, keepClear, radius);
 
@@ -89,8 +133,8 @@ export function routeDesign(content: CardContent, page: Page): CardLayout | null
   const { texts, rules } = merged(
     moved(head, left, top),
     labels,
-    moved(list, left, listTop),
-    moved(footer(content, shown, page), left, listTop + list.height + gap),
+    words,
+    moved(footer(content, shown, page), left, footTop),
   );
   const map = { frame, sketch, panel, leaders, ...legend };
   return { width, height, ground: 'paper', pictures, fade: null, map, texts, rules };

@@ -1,5 +1,6 @@
 import type { PixelSize } from '../photoSize';
 import { merged, moved, stacked, textLines, type Block } from './block';
+import { textEms } from './textWidth';
 import { measureText, type MeasuredText } from './wrapText';
 
 const LEADING = 1.24;
@@ -51,7 +52,7 @@ export function stopList(
   box: PixelSize,
   largest: number,
   fewestColumns = 1,
-): Block & { size: number } {
+): Block & { size: number; width: number } {
   const measured = names.map(name => measureText(name, 'headline'));
   let best: Setting | null = null;
   for (let size = largest; !best || size > best.score; size *= 0.96) {
@@ -66,8 +67,11 @@ export function stopList(
   const { size, columns } = best;
   const indent = indentFor(names.length) * size;
   const pitch = (box.width + COLUMN_GAP * size) / columns.length;
+  const widths = columns.map(
+    rows => Math.max(0, ...rows.flat().map(line => textEms(line, 'headline'))) * size,
+  );
   let number = 0;
-  const row = (lines: string[]) =>
+  const row = (lines: string[], width: number) =>
     merged(
       textLines(indent > 0 ? [String(++number)] : [], indent, {
         face: 'headline',
@@ -76,7 +80,7 @@ export function stopList(
         leading: LEADING,
       }),
       moved(
-        textLines(lines, pitch - COLUMN_GAP * size - indent, {
+        textLines(lines, width, {
           face: 'headline',
           size,
           ink: 'strong',
@@ -87,7 +91,8 @@ export function stopList(
       ),
     );
   const blocks = columns.map((rows, at) =>
-    moved(stacked(ROW_GAP * size, ...rows.map(row)), at * pitch, 0),
+    moved(stacked(ROW_GAP * size, ...rows.map(lines => row(lines, widths[at]!))), at * pitch, 0),
   );
-  return { ...merged(...blocks), size };
+  const width = (columns.length - 1) * pitch + indent + widths.at(-1)!;
+  return { ...merged(...blocks), size, width };
 }

@@ -117,7 +117,7 @@ test('it waits for a photo to be drawn, then prints its credit and shares its li
   await finishLoading();
   await screen.findByRole('button', { name: 'Share' });
   expect(printed().join(' ')).toMatch(
-    /1\sA Photographer, CC\sBY-SA\s4\.0\. Route ©\sOpenStreetMap/,
+    /Photo of Pantheon, cropped: A Photographer, CC\sBY-SA\s4\.0\. Route\s©\sOpenStreetMap/,
   );
   expect(Share.open.mock.lastCall[0].message.split('\n')).toEqual([
     'Rome · \u200ERoma, on foot',

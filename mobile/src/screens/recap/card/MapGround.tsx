@@ -36,7 +36,7 @@ export function MapGround({ map, scale }: { map: CardMap; scale: number }) {
     <View style={[styles.ground, boxAt(panel, scale), { borderRadius: CORNER_RADIUS * scale }]}>
       <Svg width={width * scale} height={height * scale} viewBox={`${x} ${y} ${width} ${height}`}>
         <Path d={gridOver(panel)} stroke={colors.outline} strokeOpacity={0.16} strokeWidth={1.5} />
-        {threads !== '' && <Path d={threads} stroke={colors.outline} strokeWidth={2} />}
+        {threads !== '' && <Path d={threads} stroke={colors.muted} strokeWidth={3} />}
         {scaleBar && (
           <Path d={bracket(scaleBar)} fill="none" stroke={colors.muted} strokeWidth={2.5} />
         )}

@@ -14,6 +14,8 @@ import { formatDate, formatDistance, formatDuration, joinFacts } from '../../../
 /** Some authors' credits run to a paragraph. The share text has them whole. */
 const MOST_CREDIT_CHARACTERS = 48;
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00A0');
+
 const marked = ({ estimated }: Measure, value: string) =>
   estimated ? t('recap.card.estimate', { value }) : value;
 
@@ -52,19 +54,26 @@ const creditedIn = (shown: readonly CardPicture[]) =>
 const owesOpenStreetMap = ({ route, meters, visited }: RecapDay) =>
   route.legs.some(leg => !leg.estimated) || (visited.length > 1 && !meters.estimated);
 
+/** A lone photo is credited by its place's name, and several by their stops' numbers. */
+function photoCreditsOf(shown: readonly CardPicture[]): string {
+  const credits = creditedIn(shown).map(({ number, place, author, licence }) => ({
+    number,
+    place: shortened(place, MOST_CREDIT_CHARACTERS),
+    author: shortened(author, MOST_CREDIT_CHARACTERS),
+    licence: unbroken(shortened(licence, MOST_CREDIT_CHARACTERS)),
+  }));
+  if (credits.length <= 1) {
+    return credits.map(credit => `${t('recap.card.namedCredit', credit)}.`).join('');
+  }
+  const numbered = credits.map(credit => t('recap.card.numberedCredit', credit));
+  return t('recap.card.photoCredits', { credits: joinFacts(...numbered) });
+}
+
 function smallPrint(day: RecapDay, shown: readonly CardPicture[]): string {
-  const credits = creditedIn(shown).map(({ number, author, licence }) =>
-    t('recap.card.photoCredit', {
-      number,
-      author: shortened(author, MOST_CREDIT_CHARACTERS),
-      licence: shortened(licence, MOST_CREDIT_CHARACTERS).replace(/ /g, '\u00A0'),
-    }),
-  );
   return [
-    credits.length > 0 &&
-      t('recap.card.photoCredits', { count: credits.length, credits: joinFacts(...credits) }),
-    owesOpenStreetMap(day) && t('recap.card.routeCredit'),
-    (day.meters.estimated || day.minutesOut.estimated) && t('recap.card.estimates'),
+    photoCreditsOf(shown),
+    owesOpenStreetMap(day) && unbroken(t('recap.card.routeCredit')),
+    (day.meters.estimated || day.minutesOut.estimated) && unbroken(t('recap.card.estimates')),
   ]
     .filter(Boolean)
     .join(' ');
@@ -105,7 +114,7 @@ export function shareWordsOf(trip: Trip, day: RecapDay, shown: readonly CardPict
     day.visited.map(({ number, place }) => `${number}. ${place.title}`),
     [
       ...creditedIn(shown).flatMap(({ place, author, licence, licenceUrl, sourceUrl }) => [
-        t('recap.card.sharedPhotoCredit', { place, author, licence }),
+        t('recap.card.namedCredit', { place, author, licence }),
         sourceUrl,
         licenceUrl,
       ]),
