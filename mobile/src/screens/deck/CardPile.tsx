@@ -18,7 +18,8 @@ export function CardPile({ onSwipe, onTap, onHeld, ...view }: CardPileProps) {
   const { hand, pile, size, scrolls } = view;
   const { cards, move } = hand;
   const latest = useLatest({ cards, onSwipe, onTap });
-  const [throwsHeard, setThrowsHeard] = useState(0);
+  // The pile outlives this component, which mounts anew when large text makes the page scroll.
+  const [throwsHeard, setThrowsHeard] = useState(() => pile.throws.get());
 
   const onThrown = useCallback(
     (placeId: string, side: number) => {

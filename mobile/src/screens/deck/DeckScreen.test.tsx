@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { loadStarterDeck } from '@walkday/core';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Dimensions, Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { trigger } from 'react-native-haptic-feedback';
 import { fakeBackend } from '../../../test/fakeBackend';
@@ -29,6 +29,12 @@ const perform = actionName =>
       nativeEvent: { actionName },
     }),
   );
+const swipeRight = () => {
+  const release = { translationX: 200, translationY: 0, velocityX: 0, velocityY: 0 };
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('card-drag'), [{ y: 0 }, release, release]),
+  );
+};
 const logOf = store =>
   selectLog(store.getState(), 'rome').map(({ decision, mustSee }) =>
     mustSee ? 'mustSee' : decision,
@@ -41,14 +47,26 @@ test('a swipe right is one like, felt as a tick and shown on the meter', async (
   const store = await openRome();
   await screen.findByText(/^Adds \d+ min, still fits$/, {}, SLOW);
   jest.mocked(trigger).mockClear();
-  const release = { translationX: 200, translationY: 0, velocityX: 0, velocityY: 0 };
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('card-drag'), [{ y: 0 }, release, release]),
-  );
+  await swipeRight();
   await screen.findByText(/^1 stop, done by/, {}, SLOW);
   expect(logOf(store)).toEqual(['like']);
   expect(trigger).toHaveBeenCalledTimes(1);
   expect(screen.getByText('1/10 today')).toBeOnTheScreen();
+});
+
+test('swiping goes on after the text size changes', async () => {
+  const window = Dimensions.get('window');
+  const setTextSize = fontScale =>
+    act(async () => Dimensions.set({ window: { ...window, fontScale } }));
+  await setTextSize(1);
+  const store = await openRome();
+  for (let count = 1; count <= 5; count++) {
+    await screen.findByLabelText(new RegExp(`(fits|sunset|place of .*)\\. ${count} of `), {}, SLOW);
+    await swipeRight();
+    await waitFor(() => expect(logOf(store)).toHaveLength(count));
+    await setTextSize(2);
+  }
+  await setTextSize(window.fontScale);
 });
 
 test('screen-reader actions do all that gestures do, and say what happened', async () => {
