@@ -16,7 +16,15 @@ import {
   SWIPE_DISTANCE,
   topTitle,
 } from './support/deck';
-import { romanPlace, romanPlaces, servePlaces, storedDeck, SUBSCRIBER } from './support/deckData';
+import {
+  decisionOn,
+  storedDecisions,
+  romanPlace,
+  romanPlaces,
+  servePlaces,
+  storedDeck,
+  SUBSCRIBER,
+} from './support/deckData';
 import { expect, test } from './support/test';
 
 const PLACES = romanPlaces(40);
@@ -142,6 +150,29 @@ test('a short flick decides, once, and a slow drag of the same length does not',
   await expect.poll(() => decisionsOnDevice(page)).toEqual([`like ${FIRST}`]);
 });
 
+test('a long drag decides though it slows sharply, and not when it is flicked back', async ({
+  page,
+}) => {
+  await openRomeWith(page, PLACES);
+  const finger = await fingerOnPile(page);
+  const drag = async (...steps: [afterMs: number, dx: number][]) => {
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    await dragBy(finger, 110);
+    for (const [afterMs, dx] of steps) {
+      await page.clock.runFor(afterMs);
+      await finger.move(dx);
+    }
+    await finger.up();
+    await page.clock.resume();
+  };
+  await drag([50, 170], [8, 158], [8, 146], [8, 134]);
+  await expectAtRest(page, FIRST);
+  expect(await decisionsOnDevice(page)).toEqual([]);
+  // A curve fitted to these three moves ends up pointing backwards.
+  await drag([50, 140], [4, 155], [35, 170]);
+  await expect.poll(() => decisionsOnDevice(page)).toEqual([`like ${FIRST}`]);
+});
+
 test('a card on its way back can be caught, and stays under the finger', async ({ page }) => {
   await openRomeWith(page, PLACES);
   await swipeCards(page, 'left', 1);
@@ -185,6 +216,28 @@ test('a button pressed mid-drag decides the card in hand, and the drag no other'
   await finger.up();
   await expectAtRest(page, SECOND);
   expect(await decisionsOnDevice(page)).toEqual([`dismiss ${FIRST}`]);
+});
+
+test.describe('with a finger on the card', () => {
+  test.use({ hasTouch: true });
+
+  test('the Paywall opening mid-drag leaves the deck ready to swipe', async ({ page }) => {
+    const today = { localDate: '2027-01-06' };
+    const likes = deckOrder(PLACES)
+      .slice(0, 10)
+      .map(place => decisionOn(place, today));
+    await openRomeWith(page, PLACES, storedDecisions(likes));
+    await expectTop(page, TITLES[10]);
+    const finger = await fingerOnPile(page, 'touch');
+    await dragBy(finger, 90, 0, 3);
+    await button(page, 'Like').dispatchEvent('click');
+    await expect(button(page, 'Subscribe')).toBeVisible();
+    await finger.move(180);
+    await finger.up();
+    await press(page, 'Close');
+    await expectAtRest(page, TITLES[10]);
+    expect(await swipeCards(page, 'left', 2, 'touch')).toEqual(TITLES.slice(10, 12));
+  });
 });
 
 test('a deck that refreshes mid-drag leaves the card in hand alone', async ({ page }) => {

@@ -35,6 +35,8 @@ export interface PileMotion {
   flyY: SharedValue<number>;
   /** The card under the finger, and where it was when it was caught. */
   grip: SharedValue<{ id: string; x: number; y: number } | null>;
+  /** Which way the finger last moved: 1 is right and -1 is left. */
+  heading: SharedValue<number>;
   /** How many cards gestures have thrown. React's word counts only once it has heard of them all. */
   throws: SharedValue<number>;
 }
@@ -50,6 +52,7 @@ export const createPileMotion = (): PileMotion => ({
   flyX: makeMutable(0),
   flyY: makeMutable(0),
   grip: makeMutable<{ id: string; x: number; y: number } | null>(null),
+  heading: makeMutable(0),
   throws: makeMutable(0),
 });
 

@@ -9,13 +9,21 @@ test.each([
   ['a short flick', { x: 40, velocityX: 900 }, 1],
   ['a short flick to the left', { x: -40, velocityX: -900 }, -1],
   ['a tremor at the end of a tap', { x: 12, velocityX: 1500 }, 0],
-  ['a long drag flicked back', { x: 200, velocityX: -900 }, 0],
+  ['a long drag flicked back', { x: 200, velocityX: -900, heading: -1 }, 0],
+  ['a long drag that brakes hard', { x: 200, velocityX: -900, heading: 1 }, 1],
+  ['a long drag that eases back', { x: 200, velocityX: -100, heading: -1 }, 1],
   ["a thumb's arc", { x: 140, translationY: -150 }, 1],
   ['a vertical drag that drifts past the mark', { x: 130, translationY: 320 }, 0],
   ['an upward flick', { x: 50, translationY: -40, velocityX: 700, velocityY: -2000 }, 0],
   ['a card caught far out and let go', { x: 300, translationX: 9 }, 0],
   ['a card caught far out and pushed on', { x: 300, translationX: 60 }, 1],
 ])('%s', (_name, release, side) => {
-  const still = { translationX: release.x, translationY: 0, velocityX: 0, velocityY: 0 };
+  const still = {
+    translationX: release.x,
+    translationY: 0,
+    velocityX: 0,
+    velocityY: 0,
+    heading: 0,
+  };
   expect(sideOfThrow({ ...still, ...release }, WIDTH)).toBe(side);
 });

@@ -17,19 +17,23 @@ export interface Release {
   translationY: number;
   velocityX: number;
   velocityY: number;
+  /** Which way the finger last moved: 1 is right and -1 is left. */
+  heading: number;
 }
 
 /** The side to which a released card is thrown: 1 is right, -1 is left, and 0 springs back. */
 export function sideOfThrow(release: Release, width: number): -1 | 0 | 1 {
   'worklet';
-  const { x, translationX, translationY, velocityX, velocityY } = release;
+  const { x, translationX, translationY, velocityX, velocityY, heading } = release;
   const side = x > 0 ? 1 : -1;
   const travelled = translationX * side;
   const speed = velocityX * side;
   const isSideways =
     travelled >= MIN_FLICK_DISTANCE && travelled > Math.abs(translationY) * MIN_SLANT;
   const isFlick = speed >= FLICK_SPEED && speed > Math.abs(velocityY);
-  // Flicking back towards the middle is a change of mind, however far out the card is.
-  const isFarEnough = x * side >= width * COMMIT_SHARE && speed > -FLICK_SPEED;
+  // A change of mind, however far out the card is. Velocity alone can't tell: it comes from a fitted
+  // curve, which points backwards when a finger brakes hard or its touches arrive unevenly.
+  const isFlickedBack = speed <= -FLICK_SPEED && heading === -side;
+  const isFarEnough = x * side >= width * COMMIT_SHARE && !isFlickedBack;
   return isSideways && (isFlick || isFarEnough) ? side : 0;
 }

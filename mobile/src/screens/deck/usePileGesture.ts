@@ -36,7 +36,9 @@ export function usePileGesture(
       .onUpdate(({ translationX, translationY }) => {
         const grip = pile.grip.get();
         if (grip) {
-          pile.x.set(grip.x + translationX);
+          const x = grip.x + translationX;
+          pile.heading.set(Math.sign(x - pile.x.get()) || pile.heading.get());
+          pile.x.set(x);
           pile.y.set(grip.y + translationY);
         }
       })
@@ -46,7 +48,8 @@ export function usePileGesture(
           return;
         }
         const x = grip.x + release.translationX;
-        const side = isReleased ? sideOfThrow({ ...release, x }, pile.width.get()) : 0;
+        const heading = pile.heading.get();
+        const side = isReleased ? sideOfThrow({ ...release, x, heading }, pile.width.get()) : 0;
         if (side === 0) {
           pile.grip.set(null);
           springHome(pile, release.velocityX, release.velocityY);
