@@ -45,8 +45,11 @@ body {
   scrollbar-width: none;
 }
 
-/* A browser scrolls even hidden overflow to reach a control, which would strand a rising sheet. */
-[style*='overflow: hidden']:has([role='dialog']) {
+/*
+ * A browser scrolls even hidden overflow to reach a control, which would strand a rising sheet.
+ * Select nothing by its `style` attribute: that doubles the style work of every animated frame.
+ */
+#phone :has([role='dialog']) {
   overflow: clip !important;
 }
 

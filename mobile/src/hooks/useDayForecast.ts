@@ -21,6 +21,8 @@ import { useLatest } from './useLatest';
 
 /** Leaves the frame that shows a swipe to the swipe. */
 const PLAN_AFTER_MS = 30;
+/** Nobody is waiting for the next card's cost, and it shares its frames with a card in flight. */
+const LOOK_AHEAD_SLICE_MS = 1.5;
 /** A run of likes makes one request to the router, when it ends. */
 const ROUTE_AFTER_MS = 1200;
 
@@ -64,7 +66,10 @@ export function useDayForecast(city: City, now: Instant, top?: Place, next?: Pla
   const card = top && forecast.knownCard(wishes, top);
   const shown = useRef<{ plan?: Trip; isComplete: boolean }>({ isComplete: false });
   useEffect(() => {
-    shown.current = { plan: plan ?? shown.current.plan, isComplete: Boolean(top ? card : plan) };
+    shown.current = {
+      plan: plan ?? shown.current.plan,
+      isComplete: Boolean(plan && (card || !top)),
+    };
   });
 
   useEffect(() => {
@@ -84,7 +89,7 @@ export function useDayForecast(city: City, now: Instant, top?: Place, next?: Pla
         }
       }
       if (top && next) {
-        await runInSlices(forecast.lookAhead(wishes, top, next), signal);
+        await runInSlices(forecast.lookAhead(wishes, top, next), signal, LOOK_AHEAD_SLICE_MS);
       }
     };
     const timer = setTimeout(() => attempt(work()), PLAN_AFTER_MS);

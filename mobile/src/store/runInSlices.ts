@@ -7,9 +7,10 @@ const nextTask = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 export async function runInSlices<T>(
   search: Iterator<unknown, T>,
   signal?: AbortSignal,
+  sliceMs = SLICE_MS,
 ): Promise<T | undefined> {
   while (!signal?.aborted) {
-    const sliceEnd = performance.now() + SLICE_MS;
+    const sliceEnd = performance.now() + sliceMs;
     do {
       const step = search.next();
       if (step.done) {
