@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { button, expectAccessible, press, text } from './support/app';
-import { expectTop, likeCards, meter, openDeck, openRomeWith, openShortlist } from './support/deck';
+import {
+  expectTop,
+  likeCards,
+  meter,
+  openDeck,
+  openRomeWith,
+  openShortlist,
+  pile,
+} from './support/deck';
 import {
   decisionOn,
   openDaily,
@@ -93,6 +101,17 @@ test('likes in a saved trip show its day and stay out until asked for', async ({
   await row(page, 'Place 1').getByRole('checkbox', { name: 'Plan it again' }).click();
   await expect(meter(page)).toContainText('2 stops,');
   await expect(button(page, 'Start Trip')).toBeEnabled();
+});
+
+test('a card that a saved trip already visits says so, and promises no time', async ({ page }) => {
+  const places = romanPlaces(3);
+  const trip = savedTrip(places.slice(0, 1), { date: '2027-01-08' });
+  await openRomeWith(page, places, { 'trip/trip': trip });
+  await expect(pile(page)).toHaveAccessibleName(/Already in your trip on Fri 8 Jan\. 1 of 3$/);
+  await expect(text(page, 'Already in your trip on Fri 8 Jan')).toBeVisible();
+  await likeCards(page, 1);
+  await expect(pile(page)).toHaveAccessibleName(/still fits\. 2 of 3$/);
+  await expect(meter(page)).toContainText('Like places to fill your day');
 });
 
 test('a like that has left the deck stays, and still tells its story', async ({ page }) => {

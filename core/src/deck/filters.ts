@@ -10,8 +10,6 @@ export interface DeckFilters {
   openOn: LocalDate | null;
 }
 
-export const NO_FILTERS: DeckFilters = { kinds: [], freeEntry: false, openOn: null };
-
 export function isClosedOn(place: Place, date: LocalDate): boolean {
   const { kind } = hoursOn(place, date);
   return kind === 'closed' || kind === 'closedUntilFurtherNotice';

@@ -2,15 +2,9 @@ import fc from 'fast-check';
 import { daily, makePlace, ROME } from '../../test/fixtures';
 import { BUILT_IN_CITIES, loadStarterDeck } from '../cities';
 import { PLACE_KINDS } from '../model';
-import {
-  dayBeingPlanned,
-  dealHand,
-  deckOrder,
-  matchesFilters,
-  NO_FILTERS,
-  standingOf,
-  withVerdict,
-} from '.';
+import { dayBeingPlanned, dealHand, deckOrder, matchesFilters, standingOf, withVerdict } from '.';
+
+const NO_FILTERS = { kinds: [], freeEntry: false, openOn: null };
 
 const deckOf = kinds =>
   kinds.map((kind, index) => makePlace(`p${index + 1}`, { kind, rank: index + 1 }));

@@ -37,22 +37,26 @@ export function upcomingVisits(trips: readonly Trip[], today: LocalDate): Map<st
   return days;
 }
 
-/** The likes, oldest first. `askedFor` names those to plan although another trip has them. */
+/** The day of the trip that keeps a place out of a new plan. `askedFor` names those to plan anyway. */
+export const dayLeftTo = (
+  placeId: string,
+  upcoming: ReadonlyMap<string, LocalDate>,
+  askedFor: readonly string[],
+): LocalDate | null => (askedFor.includes(placeId) ? null : (upcoming.get(placeId) ?? null));
+
+/** The likes, oldest first. */
 export function wantedPlaces(
   log: DecisionLog,
   deck: PlacesById,
   upcoming: ReadonlyMap<string, LocalDate>,
   askedFor: readonly string[],
 ): WantedPlace[] {
-  return standingDecisions(log, isWanted).map(like => {
-    const plannedFor = upcoming.get(like.placeId) ?? null;
-    return {
-      place: placeOf(like, deck),
-      mustSee: like.mustSee,
-      plannedFor,
-      inNewPlan: plannedFor === null || askedFor.includes(like.placeId),
-    };
-  });
+  return standingDecisions(log, isWanted).map(like => ({
+    place: placeOf(like, deck),
+    mustSee: like.mustSee,
+    plannedFor: upcoming.get(like.placeId) ?? null,
+    inNewPlan: dayLeftTo(like.placeId, upcoming, askedFor) === null,
+  }));
 }
 
 /** Latest first, since a slip of the thumb is what people come looking for. */

@@ -29,6 +29,7 @@ export const deck = {
   },
   cost: {
     pending: 'Checking your day…',
+    planned: 'Already in your trip on {{date}}',
     fits: 'Adds {{duration}}, still fits',
     pushesOut_one: 'Fits in place of {{title}}',
     pushesOut_other: 'Fits in place of {{count}} other stops',

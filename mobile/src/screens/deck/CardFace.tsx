@@ -14,7 +14,7 @@ import { Tag, type TagProps } from '../../components/Tag';
 import { Text, type TextProps } from '../../components/Text';
 import type { Size } from '../../hooks/useLayoutSize';
 import { useTextScale } from '../../hooks/useTextScale';
-import { formatDuration, joinFacts, t } from '../../i18n';
+import { formatDate, formatDuration, joinFacts, t } from '../../i18n';
 import {
   formatCost,
   formatHoursToday,
@@ -37,8 +37,12 @@ const HOURS_TONE: Record<DayHours['kind'], TagProps['tone']> = {
   closedUntilFurtherNotice: 'warning',
 };
 
-const COST_LOOK: Record<PlaceCost['kind'] | 'pending', { icon: IconName; color: ColorName }> = {
+/** What a like would do to the day. It does nothing if another trip already goes there. */
+export type CardCost = PlaceCost | { kind: 'planned'; date: LocalDate };
+
+const COST_LOOK: Record<CardCost['kind'] | 'pending', { icon: IconName; color: ColorName }> = {
   pending: { icon: 'walk', color: 'muted' },
+  planned: { icon: 'calendar-check', color: 'muted' },
   fits: { icon: 'walk', color: 'open' },
   pushesOut: { icon: 'swap-horizontal', color: 'accent' },
   closed: { icon: 'door-closed-lock', color: 'accent' },
@@ -57,11 +61,16 @@ export interface CardFaceProps extends FactsProps {
   /** The day being planned. */
   date: LocalDate;
   /** A card under the top one has none, as its cost depends on what becomes of that one. */
-  cost?: PlaceCost | 'pending';
+  cost?: CardCost | 'pending';
 }
 
 const kindAndLength = ({ kind }: Place) =>
   joinFacts(t(`common.kind.${kind}`), formatDuration(VISIT_MINUTES[kind]));
+
+const costLine = (cost: CardCost, place: Place, date: LocalDate) =>
+  cost.kind === 'planned'
+    ? t('deck.cost.planned', { date: formatDate(cost.date) })
+    : formatCost(cost, place, date);
 
 /** All that a card shows, for a screen reader. */
 export const describeCard = ({ place, today, date, cost, position, total }: CardFaceProps) =>
@@ -71,7 +80,7 @@ export const describeCard = ({ place, today, date, cost, position, total }: Card
     kindAndLength(place),
     formatHoursToday(place, today),
     formatPrice(place),
-    typeof cost === 'object' && formatCost(cost, place, date),
+    typeof cost === 'object' && costLine(cost, place, date),
     t('deck.card.position', { position, total }),
   ]
     .filter(Boolean)
@@ -158,7 +167,7 @@ export function CardFace(props: CardFaceProps) {
           color={color}
           numberOfLines={2}
           style={styles.fill}>
-          {isKnown ? formatCost(cost, place, date) : t('deck.cost.pending')}
+          {isKnown ? costLine(cost, place, date) : t('deck.cost.pending')}
         </Text>
       </View>
     </View>

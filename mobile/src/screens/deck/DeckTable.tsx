@@ -19,7 +19,7 @@ import { useDecide } from '../../hooks/useDecide';
 import { useLatest } from '../../hooks/useLatest';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLargeText, useTextScale } from '../../hooks/useTextScale';
-import { selectDaySetting } from '../../store/day/daySlice';
+import { selectDayLeftTo, selectDaySetting } from '../../store/day/daySlice';
 import { decideCard, undoDecision } from '../../store/decisions/changeDecisions';
 import { selectLog } from '../../store/decisions/decisionsSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -60,6 +60,11 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
   usePrefetchedPhotos(hand);
   const [top, next] = hand.cards;
   const { setting, wanted, plan, isPlanning, card } = useDayForecast(city, now, top, next);
+  const leftTo = useAppSelector(state => top && selectDayLeftTo(state, top, today));
+  const cost = useMemo(
+    () => (leftTo ? ({ kind: 'planned', date: leftTo } as const) : card?.cost),
+    [card, leftTo],
+  );
   const canUndo = lastUndoable(log) !== undefined;
 
   const [pile] = useState(createPileMotion);
@@ -120,7 +125,7 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
           today={today}
           plan={plan}
           isPlanning={isPlanning}
-          planWithCard={card?.cost.kind === 'fits' ? card.trip : undefined}
+          planWithCard={cost?.kind === 'fits' ? card?.trip : undefined}
           pull={pull}
         />
       </Deferred>
@@ -151,7 +156,7 @@ export function DeckTable({ city, now, places }: DeckTableProps) {
             scrolls={scrolls}
             today={today}
             date={date}
-            cost={card?.cost}
+            cost={cost}
             canUndo={canUndo}
             onSwipe={onSwipe}
             onTap={setStory}

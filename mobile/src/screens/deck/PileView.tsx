@@ -1,4 +1,4 @@
-import { HAND_SIZE, type Hand, type LocalDate, type PlaceCost } from '@walkday/core';
+import { HAND_SIZE, type Hand, type LocalDate } from '@walkday/core';
 import {
   memo,
   startTransition,
@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import type { Size } from '../../hooks/useLayoutSize';
-import { describeCard, type CardFaceProps } from './CardFace';
+import { describeCard, type CardCost, type CardFaceProps } from './CardFace';
 import type { CardAction } from './DeckButtons';
 import { MovingCard } from './MovingCard';
 import { FLIGHT, type PileMotion } from './pileMotion';
@@ -27,7 +27,7 @@ export interface PileViewProps {
   today: LocalDate;
   date: LocalDate;
   /** What the top card would do to the day. */
-  cost?: PlaceCost;
+  cost?: CardCost;
   canUndo: boolean;
   onAction: (action: CardAction) => void;
 }

@@ -2,11 +2,13 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import {
   cityDate,
   dayBeingPlanned,
+  dayLeftTo,
   upcomingVisits,
   wantedPlaces,
   type City,
   type Instant,
   type LocalDate,
+  type Place,
   type PlanDay,
   type TripRequest,
   type TripStart,
@@ -72,6 +74,10 @@ const selectUpcomingVisits = createSelector(
   [(state: RootState) => state.trips, (_state: RootState, _id: string, today: LocalDate) => today],
   (trips, today) => upcomingVisits(Object.values(trips), today),
 );
+
+/** The day of the saved trip that a like of this place would be left to, if there is one. */
+export const selectDayLeftTo = (state: RootState, { id, cityId }: Place, today: LocalDate) =>
+  dayLeftTo(id, selectUpcomingVisits(state, cityId, today), selectChoices(state, cityId).askedFor);
 
 const selectWantedOn = createSelector(
   [
