@@ -3,7 +3,7 @@ import { GUIDE_ATTRIBUTION, type Candidate } from './candidate';
 import { nameKeys, slugify } from './names';
 import { readPrice } from './price';
 import { bestFirst, isWithinCity, themesOf } from './ranking';
-import { mergeDuplicates, PlaceIndex } from './same-place';
+import { mergeDuplicates, PlaceIndex, sharesItsSpot } from './same-place';
 
 /** A place that may still lack its photo, with the files that could be it, best first. */
 export interface Draft {
@@ -27,12 +27,19 @@ type Located = Candidate & { position: LatLon };
 const MIN_TELLING_SUMMARY = 80;
 const PRACTICAL_CREDIT = 'Hours, price and link from Wikivoyage, CC BY-SA 4.0';
 
-export function indexPlaces(drafts: readonly Omit<Draft, 'images'>[]): PlaceIndex<Place> {
+/** Finds the place of a deck that a candidate is about. */
+export function indexPlaces(drafts: readonly Omit<Draft, 'images'>[]) {
+  const known = drafts.map(({ place, wikidataId }) => ({
+    place,
+    identity: { ...place, position: place, wikidataId },
+  }));
   const index = new PlaceIndex<Place>();
-  for (const { place, wikidataId } of drafts) {
-    index.add({ ...place, position: place, wikidataId }, place);
-  }
-  return index;
+  known.forEach(({ identity, place }) => index.add(identity, place));
+  return {
+    find: (candidate: Candidate): Place | undefined =>
+      index.find(candidate) ??
+      known.find(({ identity }) => sharesItsSpot(candidate, identity))?.place,
+  };
 }
 
 function hoursOf({ hoursText }: Candidate) {

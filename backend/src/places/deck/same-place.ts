@@ -26,6 +26,19 @@ const namesOf = ({ title, localName }: Identity): string[] => [
   ...new Set([title, localName].flatMap(nameKeys)),
 ];
 
+const SAME_SPOT_METERS = 25;
+// Landmarks crowd together, as a fountain and its square do.
+const ONE_TO_A_SPOT: (PlaceKind | null)[] = ['museum', 'sacred', 'park', 'viewpoint', 'market'];
+
+/** "Parco Savello" is the "Orange Garden": one kind and one spot, and no articles to tell them apart. */
+export const sharesItsSpot = (a: Identity, b: Identity): boolean =>
+  a.kind === b.kind &&
+  ONE_TO_A_SPOT.includes(a.kind) &&
+  a.position !== null &&
+  b.position !== null &&
+  distanceMeters(a.position, b.position) <= SAME_SPOT_METERS &&
+  [a, b].some(one => referenceKeys(one).length === 0);
+
 /** Finds the entry with the same item or article, or else the same name close by. */
 export class PlaceIndex<T> {
   private readonly byReference = new Map<string, T>();

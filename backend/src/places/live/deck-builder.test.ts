@@ -91,6 +91,20 @@ test('a free terrace takes no hours or price from the museum that shares its art
   expect(terrace).toMatchObject({ hours, summary, entry: 'free', priceText: null });
 });
 
+test('a listing of the same kind on the same spot is the starter place under another name', async () => {
+  const starter = await loadStarterDeck('rome');
+  const { id, lat, lon } = starter.find(one => one.title === 'Orange Garden');
+  const spot = { lat: lat + 0.0001, long: lon };
+  guideOf(
+    ROME,
+    listing({ name: 'Parco Savello', ...spot, url: 'https://park.example' }),
+    listing({ name: 'Gate Chapel', ...spot }),
+  );
+  const places = await deckOf(ROME);
+  expect(places.find(place => place.id === id).ticketUrl).toBe('https://park.example');
+  expect(places.slice(starter.length)).toMatchObject([{ title: 'Gate Chapel' }]);
+});
+
 test('an article about a namesake elsewhere lends a starter place nothing', async () => {
   const [first] = await addStarterArticles(wiki, 'rome');
   wiki.content.wikipedia[first.wikipediaTitle].coordinates = [{ lat: 48.8462, lon: 2.3464 }];
