@@ -32,6 +32,7 @@ test.each(BUILT_IN_CITIES.map(city => [city.id, city]))(
         expect(trip).toMatchObject({ source: 'walk', theme, wontFit: [] });
         expect(trip.places.every(place => place.themes.includes(theme))).toBe(true);
         expect(warningsOf(trip)).toEqual([]);
+        expect(trip.stops[0].waitMinutes).toBeLessThanOrEqual(15);
         expect(totals.places).toBeGreaterThanOrEqual(2);
         expect(totals.minutes).toBeLessThanOrEqual(8 * 60);
         expect(totals.meters).toBeLessThanOrEqual(12_000);
@@ -82,4 +83,11 @@ test("planning a walk again doesn't stretch it to end on a viewpoint", () => {
     places: 4,
     walkMinutes: 120,
   });
+});
+
+test('a walk whose first stop opens late sets out later, and does not wait at its door', () => {
+  const fields = { themes: ['essentials'], hours: daily('11:30', '18:00') };
+  const [{ trip }] = walksOf([placeAt('a', 7, fields), placeAt('b', 17, fields)]);
+  expect(trip.startTime).toBe('11:20');
+  expect(timelineOf(trip).stops.map(stop => stop.start.clock)).toEqual(['11:30', '12:25']);
 });

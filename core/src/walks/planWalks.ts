@@ -1,4 +1,5 @@
 import { WALK_THEMES, type Place, type WalkTheme } from '../model/place';
+import type { Clock } from '../model/primitives';
 import type { Trip } from '../model/trip';
 import { dayOf, type Day } from '../planner/day';
 import { defaultStart } from '../planner/defaults';
@@ -6,6 +7,7 @@ import { planDay, READY_MADE_LIMITS, reasonLeftOut, type DayLimits } from '../pl
 import type { Search } from '../planner/search';
 import { estimatedWalkTimes } from '../planner/walkTimes';
 import { wishFor, type PlaceWish } from '../planner/wishes';
+import { clockOfMinutes, minutesOfClock } from '../time/calendar';
 import { agendaOf, tripOf } from '../trip/agenda';
 import { unplannedTrip, type TripRequest } from '../trip/planTrip';
 
@@ -25,6 +27,8 @@ export type ReadyMadeWalk = { theme: WalkTheme } & (
 const MIN_STOPS = 2;
 const MAX_CANDIDATES = 12;
 const MAX_WAIT_MINUTES = 60;
+const MAX_FIRST_WAIT_MINUTES = 15;
+const START_STEP_MINUTES = 5;
 
 /** The best walk among the top-ranked places that are open, leaving out any that means a long wait. */
 function* chooseStops(day: Day, themed: Place[], limits: DayLimits): Search<PlaceWish[]> {
@@ -73,8 +77,21 @@ function* walkOf(
   }
   const draft = unplannedTrip({ ...request, ...request.identify(theme), theme, start, wishes });
   const ahead = wishes.map(wish => ({ ...wish, keptAnyway: false }));
-  const agenda = { ...agendaOf(draft, request.walkTimes), ahead, leftOut: [] };
-  return { theme, trip: tripOf(agenda, request.now) };
+  const settingOutAt = (startTime: Clock) =>
+    tripOf(
+      { ...agendaOf(draft, request.walkTimes, { startTime }), ahead, leftOut: [] },
+      request.now,
+    );
+  const trip = settingOutAt(request.startTime);
+  const wait = trip.stops[0]!.waitMinutes;
+  const later = minutesOfClock(request.startTime) + wait;
+  return {
+    theme,
+    trip:
+      wait > MAX_FIRST_WAIT_MINUTES
+        ? settingOutAt(clockOfMinutes(later - (later % START_STEP_MINUTES)))
+        : trip,
+  };
 }
 
 /** The six ready-made walks as drafts, in the order of `WALK_THEMES`. */

@@ -30,21 +30,32 @@ interface WalkCardProps {
   theme: WalkTheme;
   trip: Trip;
   cover?: Place;
+  /** It sets out after the day's own start, because its first stop opens late. */
+  startsLater: boolean;
   onPress: (trip: Trip) => void;
 }
 
-export const WalkCard = memo(function Card({ theme, trip, cover, onPress }: WalkCardProps) {
+export const WalkCard = memo(function Card({
+  theme,
+  trip,
+  cover,
+  startsLater,
+  onPress,
+}: WalkCardProps) {
   const { t } = useTranslation();
   const { totals } = timelineOf(trip);
   const route = useMemo(() => sketchRouteOf(trip), [trip]);
   const stops = t('common.stops', { count: totals.places });
   const distance = formatDistance(totals.meters);
   const duration = formatDuration(totals.minutes);
+  const from = startsLater && t('plan.from', { clock: trip.startTime });
   const titles = placesOf(trip).map(place => place.title);
   return (
     <Touchable
       testID="walk"
-      aria-label={[t(`walks.theme.${theme}`), stops, distance, duration, ...titles].join(', ')}
+      aria-label={[t(`walks.theme.${theme}`), stops, distance, duration, from, ...titles]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress(trip)}
       style={[styles.card, styles.raised]}>
       <View style={styles.pictures}>
@@ -60,7 +71,7 @@ export const WalkCard = memo(function Card({ theme, trip, cover, onPress }: Walk
         <View style={styles.tags}>
           <Tag icon="map-marker-outline" label={stops} />
           <Tag icon="walk" label={distance} />
-          <Tag icon="clock-outline" label={duration} />
+          <Tag icon="clock-outline" label={joinFacts(duration, from)} />
         </View>
       </Words>
     </Touchable>

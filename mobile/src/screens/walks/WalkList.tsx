@@ -51,6 +51,7 @@ export function WalkList({ city, places }: { city: City; places: readonly Place[
             theme={theme}
             trip={walk.trip}
             cover={covers[index]}
+            startsLater={walk.trip.startTime > day.startTime}
             onPress={open}
           />
         ) : (
