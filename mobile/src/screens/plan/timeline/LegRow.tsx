@@ -4,8 +4,8 @@ import { Text } from '../../../components/Text';
 import { colors } from '../../../theme';
 import { COLUMN_GAP, RAIL_WIDTH, ROW_INSET, useClockWidth } from './columns';
 
-export const LEG_HEIGHT = 24;
-const DASHES = [0, 1, 2, 3];
+export const LEG_HEIGHT = 20;
+const DASHES = [0, 1, 2];
 
 interface LegRowProps {
   text: string;
@@ -14,16 +14,22 @@ interface LegRowProps {
   faint: boolean;
 }
 
-/** The stretch of the rail between two rows. */
-export const LegRow = memo(function Leg({ text, dashed, faint }: LegRowProps) {
+const Rail = memo(function Line({ dashed, faint }: Omit<LegRowProps, 'text'>) {
   const marginLeft = useClockWidth();
   return (
+    <View style={[styles.rail, { marginLeft }]}>
+      {(dashed ? DASHES : [0]).map(dash => (
+        <View key={dash} style={[styles.line, faint && styles.faint]} />
+      ))}
+    </View>
+  );
+});
+
+/** The stretch of the rail between two rows. */
+export const LegRow = memo(function Leg({ text, dashed, faint }: LegRowProps) {
+  return (
     <View style={styles.row}>
-      <View style={[styles.rail, { marginLeft }]}>
-        {(dashed ? DASHES : [0]).map(dash => (
-          <View key={dash} style={[styles.line, faint && styles.faint]} />
-        ))}
-      </View>
+      <Rail dashed={dashed} faint={faint} />
       <Text testID="plan-leg" variant="caption" color="muted" maxScale={1.6} style={styles.text}>
         {text}
       </Text>

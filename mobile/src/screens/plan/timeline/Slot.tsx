@@ -1,6 +1,12 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { createContext, memo, useContext, useEffect, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 import { GLIDE, type DragControls } from './useStopDrag';
 
@@ -22,20 +28,19 @@ const isSameSlot = (
 ) =>
   shallowEqual(slot, newSlot) && row.type === newRow.type && shallowEqual(row.props, newRow.props);
 
-/**
- * Holds one row at `top`. Rows are placed by transform alone, so a drop changes no layout and can't
- * flicker, and every new order glides into place.
- */
-export const Slot = memo(function RowSlot(props: SlotProps) {
-  const { rowKey, top, glides, raised, onHeight, children } = props;
-  const { heldKey, heldTop } = props.drag;
-  const restingTop = useSharedValue(top);
-  useEffect(() => {
-    restingTop.set(glides ? withTiming(top, GLIDE) : top);
-  }, [glides, restingTop, top]);
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: heldKey.get() === rowKey ? heldTop.get() : restingTop.get() }],
-  }));
+const RowContext = createContext<ReactElement | null>(null);
+const Row = () => useContext(RowContext);
+
+interface FrameProps extends Pick<SlotProps, 'rowKey' | 'raised' | 'drag' | 'onHeight'> {
+  restingTop: SharedValue<number>;
+}
+
+/** An animated view is costly to render, so its row reaches it by context and its place by value. */
+const Frame = memo(function RowFrame({ rowKey, raised, drag, restingTop, onHeight }: FrameProps) {
+  const { heldKey, heldTop } = drag;
+  // A style that read `heldTop` itself would be written to every row on every frame of a drag.
+  const top = useDerivedValue(() => (heldKey.get() === rowKey ? heldTop.get() : restingTop.get()));
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: top.get() }] }));
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     onHeight(rowKey, nativeEvent.layout.height);
   return (
@@ -43,8 +48,24 @@ export const Slot = memo(function RowSlot(props: SlotProps) {
       testID="plan-row"
       onLayout={onLayout}
       style={[styles.slot, raised && styles.raised, position]}>
-      {children}
+      <Row />
     </Animated.View>
+  );
+});
+
+/**
+ * Holds one row at `top`. Rows are placed by transform alone, so a drop changes no layout and can't
+ * flicker, and every new order glides into place.
+ */
+export const Slot = memo(function RowSlot({ top, glides, children, ...frame }: SlotProps) {
+  const restingTop = useSharedValue(top);
+  useEffect(() => {
+    restingTop.set(glides ? withTiming(top, GLIDE) : top);
+  }, [glides, restingTop, top]);
+  return (
+    <RowContext value={children}>
+      <Frame {...frame} restingTop={restingTop} />
+    </RowContext>
   );
 }, isSameSlot);
 

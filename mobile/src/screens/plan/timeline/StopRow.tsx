@@ -13,13 +13,16 @@ import type { StopLook } from './stopLook';
 import { StopPin } from './StopPin';
 import type { DragControls } from './useStopDrag';
 
-export const STOP_HEIGHT = RAIL_WIDTH + 2 * spacing.xs;
+const ROW_PADDING = 3;
+export const STOP_HEIGHT = RAIL_WIDTH + 2 * ROW_PADDING;
 
 const KEY_PREFIX = 'stop:';
 export const stopKey = (placeId: string | null): string => KEY_PREFIX + (placeId ?? '');
 export const placeIdOfKey = (key: string): string | null => key.slice(KEY_PREFIX.length) || null;
 
 interface StopRowProps extends StopLook {
+  /** What a screen reader says. */
+  label: string;
   /** What the move costs, while this row is being dragged. */
   cost: string | null;
   /** Null for a stop that can't move. */
@@ -29,25 +32,49 @@ interface StopRowProps extends StopLook {
   onMove: (placeId: string | null, steps: number) => void;
 }
 
-export const StopRow = memo(function Stop(props: StopRowProps) {
-  const { place, number, tone, clock, details, warnings, cost, drag } = props;
+// A step of a drag changes most rows' clock and nothing else, so the other parts are drawn apart.
+
+type PictureProps = Pick<StopRowProps, 'place' | 'number' | 'tone' | 'onStory'>;
+
+const Picture = memo(function StopPicture({ place, number, tone, onStory }: PictureProps) {
   const { t } = useTranslation();
-  const title = titleOf(place);
-  const placeId = place?.id ?? null;
-  const name = number ? t('plan.timeline.stop', { number, title }) : title;
   const pin = <StopPin place={place} number={number} tone={tone} />;
+  return (
+    <View>
+      {place ? (
+        <Touchable
+          aria-label={t('plan.timeline.story', { title: place.title })}
+          onPress={() => onStory(place)}>
+          {pin}
+        </Touchable>
+      ) : (
+        pin
+      )}
+      <View style={[styles.thread, (tone === 'visited' || tone === 'missed') && styles.faint]} />
+    </View>
+  );
+});
+
+type WordsProps = Pick<
+  StopRowProps,
+  'place' | 'label' | 'details' | 'warnings' | 'drag' | 'onPress' | 'onMove'
+>;
+
+const Words = memo(function StopWords(props: WordsProps) {
+  const { place, label, details, warnings, drag } = props;
+  const { t } = useTranslation();
   const moves = drag && {
     accessibilityActions: [
       { name: 'moveUp', label: t('plan.stop.moveUp') },
       { name: 'moveDown', label: t('plan.stop.moveDown') },
     ],
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      props.onMove(placeId, nativeEvent.actionName === 'moveUp' ? -1 : 1),
+      props.onMove(place?.id ?? null, nativeEvent.actionName === 'moveUp' ? -1 : 1),
   };
   const words = (
     <>
       <Text testID="plan-stop-title" variant="name" maxScale={1.5}>
-        {title}
+        {titleOf(place)}
       </Text>
       <Text variant="detail" color="muted" maxScale={1.7}>
         {details}
@@ -61,36 +88,29 @@ export const StopRow = memo(function Stop(props: StopRowProps) {
       )}
     </>
   );
+  return place || drag ? (
+    <Touchable
+      aria-label={label}
+      onPress={() => props.onPress(place)}
+      style={styles.words}
+      {...moves}>
+      {words}
+    </Touchable>
+  ) : (
+    <View style={styles.words}>{words}</View>
+  );
+});
 
+export function StopRow({ number, tone, clock, cost, onStory, ...words }: StopRowProps) {
+  const { place, warnings, drag } = words;
   return (
     <View testID="plan-stop" style={[styles.row, cost !== null && styles.lifted]}>
       <View aria-hidden testID="plan-stop-time" style={styles.clock}>
         <ClockCell clock={clock} color={warnings ? 'accent' : 'ink'} />
       </View>
-      <View>
-        {place ? (
-          <Touchable
-            aria-label={t('plan.timeline.story', { title })}
-            onPress={() => props.onStory(place)}>
-            {pin}
-          </Touchable>
-        ) : (
-          pin
-        )}
-        <View style={[styles.thread, (tone === 'visited' || tone === 'missed') && styles.faint]} />
-      </View>
-      {place || drag ? (
-        <Touchable
-          aria-label={[name, clock, details, warnings].filter(Boolean).join(', ')}
-          onPress={() => props.onPress(place)}
-          style={styles.words}
-          {...moves}>
-          {words}
-        </Touchable>
-      ) : (
-        <View style={styles.words}>{words}</View>
-      )}
-      {drag && <DragHandle rowKey={stopKey(placeId)} drag={drag} />}
+      <Picture place={place} number={number} tone={tone} onStory={onStory} />
+      <Words {...words} />
+      {drag && <DragHandle rowKey={stopKey(place?.id ?? null)} drag={drag} />}
       {cost !== null && (
         <View testID="drag-cost" style={styles.cost}>
           <Text variant="caption" color="onAccent" maxScale={1.4} style={styles.bold}>
@@ -100,12 +120,12 @@ export const StopRow = memo(function Stop(props: StopRowProps) {
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    paddingVertical: spacing.xs,
+    paddingVertical: ROW_PADDING,
     paddingLeft: ROW_INSET,
     borderRadius: radii.md,
   },

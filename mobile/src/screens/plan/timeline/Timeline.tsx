@@ -18,7 +18,7 @@ import { LegRow } from './LegRow';
 import { rowsOf, type Row } from './rows';
 import { Slot } from './Slot';
 import { StartRow } from './StartRow';
-import { lookOf } from './stopLook';
+import { labelOf, lookOf } from './stopLook';
 import { placeIdOfKey, stopKey, StopRow } from './StopRow';
 import { SunsetRow } from './SunsetRow';
 import type { Scroller } from './useAutoScroll';
@@ -66,6 +66,11 @@ export function Timeline(props: TimelineProps) {
   );
   const restingRows = useMemo(() => rowsOf(timeline, trip.state), [timeline, trip.state]);
   const rows = shown === timeline ? restingRows : rowsOf(shown, trip.state);
+  const restingLabels = useMemo(
+    () =>
+      new Map(timeline.stops.map(row => [row.stop.placeId, labelOf(lookOf(row, timeline, trip))])),
+    [timeline, trip],
+  );
   const { boxes, height, isMeasured, onHeight } = useRowLayout(rows);
 
   const isOver = trip.state === 'completed';
@@ -106,17 +111,21 @@ export function Timeline(props: TimelineProps) {
         );
       case 'leg':
         return <LegRow text={row.text} dashed={row.dashed} faint={row.faint} />;
-      case 'stop':
+      case 'stop': {
+        const look = lookOf(row.stop, shown, trip);
+        const isHeld = drag?.key === row.key;
         return (
           <StopRow
-            {...lookOf(row.stop, shown, trip)}
-            cost={drag?.key === row.key ? cost : null}
+            {...look}
+            label={isHeld ? labelOf(look) : restingLabels.get(row.stop.stop.placeId)!}
+            cost={isHeld ? cost : null}
             drag={isOver || row.stop.isBehind ? null : controls}
             onPress={props.onOpenStop}
             onStory={props.onStory}
             onMove={edits.move}
           />
         );
+      }
     }
   };
 

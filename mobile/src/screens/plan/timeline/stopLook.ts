@@ -1,6 +1,6 @@
 import type { Place, Timeline, TimelineStop, Trip } from '@walkday/core';
 import { t } from '../../../i18n';
-import { visitText, warningText } from '../wording';
+import { titleOf, visitText, warningText } from '../wording';
 import type { PinTone } from './StopPin';
 
 /** Plain values, so that a step of a drag redraws only the rows whose words change. */
@@ -32,4 +32,10 @@ export function lookOf(row: TimelineStop, { totals, dayEnd }: Timeline, trip: Tr
     details: visitText(row),
     warnings: row.warnings.map(warning => warningText(warning, dayEnd)).join('\n'),
   };
+}
+
+export function labelOf({ place, number, clock, details, warnings }: StopLook): string {
+  const title = titleOf(place);
+  const name = number ? t('plan.timeline.stop', { number, title }) : title;
+  return [name, clock, details, warnings].filter(Boolean).join(', ');
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   clamp,
@@ -67,11 +67,13 @@ export function useStopDrag(scroller: Scroller, onDrop: (drag: Drag) => void) {
   const { controls, onFrame } = useMemo(() => {
     const hover = (key: string, by: number) => {
       tick();
-      setState({ drag: { key, steps: by } });
+      // As a transition the new times render in slices, so touches and frames don't wait for them.
+      startTransition(() => setState({ drag: { key, steps: by } }));
     };
     const lift = (key: string) => {
       dismissNotice();
-      hover(key, 0);
+      tick();
+      setState({ drag: { key, steps: 0 } });
     };
     const drop = (key: string, by: number) => {
       setState({ dropped: { key } });
