@@ -189,6 +189,24 @@ test('a closed place says why, and can be kept anyway or moved to its day', asyn
   await expect(part(page, 'wont-fit')).toHaveCount(0);
 });
 
+test('one tap starts early enough for a place that was left out', async ({ page }) => {
+  await openPlan(page, savedTrip(ABC, { startTime: '15:00' }));
+  await expect(part(page, 'left-out')).toHaveText(/^ColumnNeeds 51 min more daylight/);
+  await press(page, 'Start at 14:05 and it all fits');
+  await expect(stopTimes(page)).toHaveText(['14:15', '15:10', '16:05']);
+  await expect(part(page, 'wont-fit')).toHaveCount(0);
+});
+
+test('a saved trip opened after its day says so, and moves to another', async ({ page }) => {
+  await page.clock.setSystemTime(new Date('2027-01-11T06:00:00Z'));
+  await openPlan(page, savedTrip(ABC));
+  await expect(text(page, 'This day has passed')).toBeVisible();
+  await press(page, 'Pick a day');
+  await press(page, 'Done');
+  await expect(text(page, 'Mon 11 Jan · from 09:00')).toBeVisible();
+  await expect(text(page, 'This day has passed')).toHaveCount(0);
+});
+
 test('one tap moves the start so that the viewpoint ends at sunset', async ({ page }) => {
   await openPlan(page, savedTrip(inALine(['Arch'], ['Terrace', { kind: 'viewpoint' }])));
   await press(page, 'Start at 15:15 to reach Terrace for sunset');
@@ -235,7 +253,7 @@ test('running late shows what would be dropped before anything changes', async (
     state: 'active',
     startedAt: '2027-01-06T08:00:00.000Z',
   });
-  await expect(text(page, 'Running 5 h 35 late')).toBeVisible();
+  await expect(text(page, 'Running 5 h 25 late')).toBeVisible();
   await expect(button(page, 'Resume')).toBeVisible();
 
   await press(page, 'Re-plan');
@@ -247,6 +265,14 @@ test('running late shows what would be dropped before anything changes', async (
   await press(page, 'Use this plan');
   await expect(stopTimes(page)).toHaveText(['09:10', '15:40']);
   await expect(part(page, 'left-out')).toContainText('Column');
+});
+
+test('a walker who is part of the way along a long leg is not called late', async ({ page }) => {
+  const planned = savedTrip([makePlace('Tower', { lat: ROME.lat + 0.022 }), ...ABC.slice(2)]);
+  await page.clock.setFixedTime(new Date('2027-01-06T08:25:00Z'));
+  await openPlan(page, { ...planned, state: 'active', startedAt: '2027-01-06T08:00:00.000Z' });
+  await expect(stopTimes(page).first()).toHaveText('09:30');
+  await expect(text(page, 'Under way')).toBeVisible();
 });
 
 test('at 200% text on a small phone no row overlaps the next or leaves the screen', async ({

@@ -1,6 +1,6 @@
 import type { LatLon } from '../model/primitives';
 import type { Trip } from '../model/trip';
-import { placeInTrip } from '../trip/agenda';
+import { placeInTrip } from '../trip/progress';
 
 export interface SketchStop extends LatLon {
   /** Its place in the list, from 1, unless given. */

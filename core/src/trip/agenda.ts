@@ -8,8 +8,6 @@ import { cityClock } from '../time/cityTime';
 import { knownLegs, NO_LEG, type KnownLegs } from './knownLegs';
 import { legsAhead, originOf, placeInTrip, stopsBehind } from './progress';
 
-export { legsAhead, placeInTrip, stopsBehind };
-
 /** What every change to a trip is given. */
 export interface TripContext {
   now: Instant;

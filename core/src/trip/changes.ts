@@ -1,6 +1,5 @@
 import type { Place } from '../model/place';
 import type { Trip } from '../model/trip';
-import { MINUTE_MS } from '../time/calendar';
 import { placeInTrip } from './progress';
 import { timelineOf } from './timeline';
 
@@ -9,9 +8,8 @@ export interface TripChanges {
   added: Place[];
   /** The stops that both trips have come in another order. */
   reordered: boolean;
-  /** Negative when there is less, or when the day ends sooner. */
+  /** Negative when there is less. */
   extraWalkMinutes: number;
-  finishesLaterMinutes: number;
   /** No stop is dropped, added or moved. */
   isSame: boolean;
 }
@@ -28,14 +26,11 @@ export function changesBetween(before: Trip, after: Trip): TripChanges {
   const dropped = stopsNotIn(before, newIds);
   const added = stopsNotIn(after, oldIds);
   const reordered = oldOrder.some((id, index) => id !== newOrder[index]);
-  const old = timelineOf(before).totals;
-  const fresh = timelineOf(after).totals;
   return {
     dropped,
     added,
     reordered,
-    extraWalkMinutes: fresh.walkMinutes - old.walkMinutes,
-    finishesLaterMinutes: Math.round((fresh.finish.at - old.finish.at) / MINUTE_MS),
+    extraWalkMinutes: timelineOf(after).totals.walkMinutes - timelineOf(before).totals.walkMinutes,
     isSame: !reordered && dropped.length === 0 && added.length === 0,
   };
 }

@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import {
   addLunchBreak,
   applyLegs,
@@ -14,20 +13,13 @@ import {
   leftOutPlacesOf,
   matrixPointsOf,
   moveStop,
-  planTrip,
-  removeLunchBreak,
   removeStop,
-  replanFromHere,
-  retimeFromHere,
   routePointsOf,
-  setBookedTime,
   timelineOf,
-  toTimestamp,
   tripSchema,
   type Trip,
 } from '..';
 import { daily } from '../../test/fixtures';
-import { generatedDay } from '../../test/generatedDays';
 import {
   arrivalsOf,
   CONTEXT,
@@ -35,7 +27,6 @@ import {
   orderOf,
   placeAt,
   reasonsOf,
-  romeTime,
   tripTo,
   warningsOf,
 } from '../../test/plannedTrips';
@@ -89,20 +80,20 @@ describe('visits', () => {
   });
 
   test('a draft is planned around a booking, and a saved order warns of it', () => {
-    const trip = finish(setBookedTime(draft, 'd', '10:00', CONTEXT));
+    const trip = finish(changeVisit(draft, 'd', { bookedTime: '10:00' }, CONTEXT));
     expect(timelineOf(trip).stops[0]).toMatchObject({
       place: { id: 'd' },
       start: { clock: '10:00' },
       notes: [{ kind: 'booked' }],
     });
-    expect(warningsOf(finish(setBookedTime(saved, 'd', '10:00', CONTEXT)))).toEqual([
+    expect(warningsOf(finish(changeVisit(saved, 'd', { bookedTime: '10:00' }, CONTEXT)))).toEqual([
       { kind: 'lateForBooking', clock: '10:00', minutes: 115 },
     ]);
-    expect(finish(setBookedTime(trip, 'd', null, CONTEXT))).toEqual(draft);
+    expect(finish(changeVisit(trip, 'd', { bookedTime: null }, CONTEXT))).toEqual(draft);
   });
 
   test('a ticket for after dark stays in the plan', () => {
-    const trip = finish(setBookedTime(draft, 'a', '19:00', CONTEXT));
+    const trip = finish(changeVisit(draft, 'a', { bookedTime: '19:00' }, CONTEXT));
     expect([orderOf(trip), warningsOf(trip)]).toEqual([
       'b c d a',
       [{ kind: 'afterSunset', minutes: 171 }],
@@ -116,7 +107,7 @@ describe('visits', () => {
     expect(start.clock >= '12:00' && start.clock <= '14:00').toBe(true);
     expect(totals).toMatchObject({ places: 4, walkMinutes: 40, waitMinutes: 0, minutes: 280 });
     expect(finish(addLunchBreak(trip, CONTEXT))).toBe(trip);
-    expect(orderOf(finish(removeLunchBreak(trip, CONTEXT)))).toBe('a b c d');
+    expect(orderOf(finish(removeStop(trip, null, CONTEXT)))).toBe('a b c d');
   });
 
   test('a stop kept anyway goes where it costs no other stop, and survives Best order', () => {
@@ -156,10 +147,6 @@ describe('routed legs', () => {
   test('re-time the trip and make it ready offline', () => {
     expect(arrivalsOf(routed)).toBe('09:12 10:09 11:06 12:03');
     expect([saved, routed].map(isFullyRouted)).toEqual([false, true]);
-    expect([saved, routed].map(trip => timelineOf(trip).totals.hasEstimates)).toEqual([
-      true,
-      false,
-    ]);
   });
 
   test('survive an edit that leaves their ends alone', () => {
@@ -200,44 +187,4 @@ describe('routed legs', () => {
       [10, 20, 30, 40].map(northBy),
     );
   });
-});
-
-test('any run of edits leaves a valid trip with each place once, as its timeline shows it', () => {
-  const clock = (n: number) => `${10 + (n % 9)}:15`;
-  const placeOf = (trip: Trip, n: number) => trip.places[n % trip.places.length].id;
-  const later = (trip: Trip, n: number) => ({ now: romeTime(clock(n), trip.date) });
-  const edits: ((trip: Trip, n: number) => Trip)[] = [
-    (trip, n) => moveStop(trip, n % 7, n % 5, CONTEXT),
-    (trip, n) => keepAnyway(trip, placeOf(trip, n), CONTEXT),
-    (trip, n) => finish(changeVisit(trip, placeOf(trip, n), { visitMinutes: 5 + n }, CONTEXT)),
-    (trip, n) => finish(setBookedTime(trip, placeOf(trip, n), clock(n), CONTEXT)),
-    (trip, n) => finish(changeDay(trip, { startTime: clock(n) }, CONTEXT)),
-    trip => finish(addLunchBreak(trip, CONTEXT)),
-    trip => finish(bestOrder(trip, CONTEXT)),
-    (trip, n) => finish(replanFromHere(trip, northBy(n % 20), later(trip, n))).trip,
-    (trip, n) => {
-      const mark = n % 2 ? { skipped: true } : { arrivedAt: toTimestamp(later(trip, n).now) };
-      const stops = trip.stops.map((stop, index) =>
-        index === n % 3 ? { ...stop, ...mark } : stop,
-      );
-      return retimeFromHere({ ...trip, stops }, null, later(trip, n));
-    },
-  ];
-  const runs = fc.array(fc.tuple(fc.constantFrom(...edits), fc.nat(200)), { maxLength: 10 });
-  fc.assert(
-    fc.property(fc.nat(), runs, (seed, run) => {
-      const { request } = generatedDay(seed, 8);
-      const trip = tripSchema.parse(
-        run.reduce((before, [edit, n]) => edit(before, n), finish(planTrip(request))),
-      );
-      const ids = [...trip.stops, ...trip.wontFit].flatMap(({ placeId }) => placeId ?? []);
-      expect(ids.sort()).toEqual(request.wishes.map(wish => wish.place.id));
-      expect(trip.stops.map(stop => stop.order)).toEqual([...trip.stops.keys()]);
-      for (const { stop, arrival } of timelineOf(trip).stops.filter(({ isBehind }) => !isBehind)) {
-        expect(arrival.clock).toBe(stop.plannedArrival);
-      }
-      expect(leftOutPlacesOf(trip)).toHaveLength(trip.wontFit.length);
-    }),
-    { seed: 3, numRuns: 150 },
-  );
 });

@@ -1,4 +1,3 @@
-import type { Clock } from '../model/primitives';
 import type { Trip, VisitWish } from '../model/trip';
 import type { Search } from '../planner/search';
 import { LUNCH_MINUTES, MAX_VISIT_MINUTES } from '../planner/wishes';
@@ -78,13 +77,6 @@ export function* changeVisit(
   return tripOf(yield* settled(booked ? withEntry(agenda, booked.entry) : agenda), context.now);
 }
 
-export const setBookedTime = (
-  trip: Trip,
-  placeId: string,
-  bookedTime: Clock | null,
-  context: TripContext,
-): Search<Trip> => changeVisit(trip, placeId, { bookedTime }, context);
-
 export type DayChange = Partial<Pick<Trip, 'date' | 'startTime' | 'start'>>;
 
 /** Changes the date, the start time or the starting point. */
@@ -109,9 +101,6 @@ export function* addLunchBreak(
   const lunch = { place: null, visitMinutes, mustSee: false, bookedTime: null, keptAnyway: false };
   return tripOf(yield* settled(withEntry(agendaOf(trip, context.walkTimes), lunch)), context.now);
 }
-
-export const removeLunchBreak = (trip: Trip, context: TripContext): Search<Trip> =>
-  removeStop(trip, null, context);
 
 /** Puts a place that won't fit into the plan, where it does least harm. Nothing else moves. */
 export function keepAnyway(trip: Trip, placeId: string, context: TripContext): Trip {

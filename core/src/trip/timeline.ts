@@ -49,8 +49,6 @@ export interface Timeline {
     finish: Moment;
     /** Negative when the day runs past sunset. */
     spareMinutes: number;
-    /** Some leg's minutes are not the router's. */
-    hasEstimates: boolean;
   };
 }
 
@@ -107,7 +105,6 @@ export function timelineOf(trip: Trip): Timeline {
       minutes: Math.round((finish - startsAt) / MINUTE_MS),
       finish: moment(finish),
       spareMinutes: Math.round((day.end.at - finish) / MINUTE_MS),
-      hasEstimates: places.some(stop => stop.legEstimated && !stop.legTimeRouted),
     },
   };
 }

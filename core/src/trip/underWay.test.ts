@@ -2,6 +2,7 @@ import {
   addLunchBreak,
   finish,
   moveStop,
+  outlookOf,
   replanFromHere,
   retimeFromHere,
   routePointsOf,
@@ -101,4 +102,28 @@ test('a lunch that there has been time for is not planned again', () => {
   const nextArrival = (clock: string) =>
     retimeFromHere(trip, null, at(clock)).stops[2].plannedArrival;
   expect(['12:05', '13:10'].map(nextArrival)).toEqual(['13:15', '13:20']);
+});
+
+test.each([
+  ['with no fix', null, '15:25'],
+  ['inside the place', northBy(12), '15:25'],
+  ['after leaving it', northBy(15), '14:40'],
+])('re-planning in the middle of a visit, %s, goes on at the right time', (_, position, next) => {
+  const two = tripTo([placeAt('a', 10), placeAt('b', 20)]);
+  const visiting = marked(two, { a: reached('14:30') });
+  const { trip } = finish(replanFromHere(visiting, position, at('14:35')));
+  expect(trip.stops[1].plannedArrival).toBe(next);
+});
+
+test.each([
+  ['part of the way along a leg', {}, '09:08', '09:10', false],
+  ['overdue at the first stop', {}, '09:40', '09:40', false],
+  ['early in a visit that began on time', { a: reached('09:10') }, '09:15', '10:05', false],
+  ['early in a visit that began late', { a: reached('12:00') }, '12:01', '12:55', true],
+  ['long after a visit should have ended', { a: reached('09:10') }, '13:00', '13:00', true],
+])('the outlook %s', (_, marks, now, next, isCrowded) => {
+  expect(outlookOf(marked(planned, marks), at(now))).toEqual({
+    nextArrival: romeTime(next),
+    isCrowded,
+  });
 });

@@ -1,5 +1,5 @@
 import { distanceMeters } from '../geo/sphere';
-import { toTimestamp, type LatLon } from '../model/primitives';
+import { toTimestamp, type Instant, type LatLon } from '../model/primitives';
 import type { Stop, Trip } from '../model/trip';
 import { dayStartingNow, isNearAny } from '../planner/defaults';
 import type { Search } from '../planner/search';
@@ -8,9 +8,12 @@ import { agendaOf, tripOf, type Agenda, type TripContext } from './agenda';
 import { replanned, withFreshReasons } from './arrange';
 import { changesBetween, type TripChanges } from './changes';
 import { isStopDone, originOf, placeInTrip, stopsBehind } from './progress';
+import { timelineOf } from './timeline';
 
 /** A walker this close to the start of their next leg keeps its routed line. */
 const SAME_SPOT_METERS = 60;
+/** A museum or a park reaches this far from its pin. */
+const STILL_VISITING_METERS = 250;
 
 function whereToGoOnFrom(trip: Trip, position: LatLon | null): LatLon {
   const planned = originOf(trip).from;
@@ -57,19 +60,63 @@ export function retimeFromHere(trip: Trip, position: LatLon | null, context: Tri
   return tripOf(withFreshReasons(fromHereAndNow(trip, position, context)), context.now);
 }
 
+export interface Outlook {
+  /** The soonest that the next place can be reached. */
+  nextArrival: Instant;
+  /** Even then, some stop that wasn't kept anyway no longer fits. */
+  isCrowded: boolean;
+}
+
+/**
+ * How a trip under way stands, or null with no place left to reach. With no position to go by, the
+ * walker is taken to be on their way until the next place is overdue, and at its door after that.
+ */
+export function outlookOf(trip: Trip, context: TripContext): Outlook | null {
+  const next = timelineOf(trip).stops.find(({ isBehind, place }) => !isBehind && place);
+  if (!next) {
+    return null;
+  }
+  const setOutAt = context.now - next.stop.walkMinutesFromPrev * MINUTE_MS;
+  const isOverdue = context.now > next.arrival.at;
+  const expected = isOverdue ? retimeFromHere(trip, null, { ...context, now: setOutAt }) : trip;
+  return {
+    nextArrival: Math.max(next.arrival.at, context.now),
+    isCrowded: timelineOf(expected).stops.some(
+      ({ stop, warnings }) => !stop.keptAnyway && warnings.length > 0,
+    ),
+  };
+}
+
+/** When the visit in progress ends, or null when the walker isn't in the middle of one. */
+function endOfVisit(trip: Trip, position: LatLon | null, now: Instant): Instant | null {
+  const { from, startsAt } = originOf(trip);
+  const hasArrived = trip.stops
+    .slice(trip.resumed?.stopsBehind, stopsBehind(trip))
+    .at(-1)?.arrivedAt;
+  const hasLeft = position !== null && distanceMeters(position, from) > STILL_VISITING_METERS;
+  return hasArrived && !hasLeft && startsAt > now ? startsAt : null;
+}
+
 export interface Replan {
   trip: Trip;
   /** Against carrying on from here and now in the present order. */
   changes: TripChanges;
 }
 
-/** Running late: the best rest of the day. Arrived and skipped stops and guided stops used stay. */
+/**
+ * Running late: the best rest of the day, after any visit in progress. Arrived and skipped stops and
+ * guided stops used stay.
+ */
 export function* replanFromHere(
   trip: Trip,
   position: LatLon | null,
   context: TripContext,
 ): Search<Replan> {
-  const agenda = fromHereAndNow(trip, position, context);
+  const freeAt = endOfVisit(trip, position, context.now);
+  const agenda =
+    freeAt === null
+      ? fromHereAndNow(trip, position, context)
+      : fromHereAndNow(trip, null, { ...context, now: freeAt });
   const better = tripOf(yield* replanned(agenda), context.now);
   return { trip: better, changes: changesBetween(tripOf(agenda, context.now), better) };
 }

@@ -20,6 +20,7 @@ export const plan = {
   map_other: 'Map of the route, with {{count}} stops',
   totals: {
     allFit: 'all in daylight',
+    allFitInTheDark: 'all in time',
     wontFit: "{{count}} won't fit",
     warnings_one: '{{count}} needs a look',
     warnings_other: '{{count}} need a look',
@@ -118,6 +119,7 @@ export const plan = {
     closedWhileOut: "Not open long enough while you're out",
     tooFar: 'Too far to reach in time: {{duration}} on foot',
     needsDaylight: 'Needs {{duration}} more daylight',
+    needsTime: 'Needs {{duration}} more in the day',
     hoursClash: "Its hours clash with the other stops'",
     fitsNow: 'There is room for it now',
     tooMany: 'Only your best {{count}} places are planned',
@@ -158,6 +160,11 @@ export const plan = {
     confirm: 'Start here',
   },
   rename: { action: 'Rename the trip', label: 'Trip name', empty: 'Give the trip a name.' },
+  passed: {
+    title: 'This day has passed',
+    body: 'Go walks it from now.',
+    action: 'Pick a day',
+  },
   late: {
     onTime: 'Under way',
     onTimeBody: 'See the best way on from here.',

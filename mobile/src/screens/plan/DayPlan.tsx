@@ -14,9 +14,11 @@ import { selectEarlierVersion } from '../../store/planning/planningSlice';
 import { selectWalkTimes } from '../../store/routing/routingSlice';
 import { spacing } from '../../theme';
 import { LeaveGuard } from './LeaveGuard';
+import { PassedDayCard } from './PassedDayCard';
 import { PlanActions } from './PlanActions';
 import { PlanSummary } from './PlanSummary';
 import { PlanTools } from './PlanTools';
+import { Readiness } from './Readiness';
 import { RunningLateCard } from './RunningLateCard';
 import { PlanSheets, type OpenSheet } from './sheets/PlanSheets';
 import { Timeline } from './timeline/Timeline';
@@ -85,6 +87,7 @@ export function DayPlan({ trip }: { trip: Trip }) {
           scrollEventThrottle={16}
           contentContainerStyle={styles.content}>
           <PlanSummary trip={trip} timeline={timeline} isSmall={isSmall} isPlanning={isPlanning} />
+          {isAhead && <PassedDayCard trip={trip} onDay={open.day} />}
           {isUnderWay && (
             <RunningLateCard trip={trip} walkTimes={walkTimes} onReplan={open.replan} />
           )}
@@ -116,6 +119,7 @@ export function DayPlan({ trip }: { trip: Trip }) {
               onOpen={open.visit}
             />
           )}
+          {!isOver && timeline.totals.places > 0 && <Readiness trip={trip} />}
         </Animated.ScrollView>
       </View>
       <PlanActions
@@ -133,9 +137,9 @@ export function DayPlan({ trip }: { trip: Trip }) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: {
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.lg,
   },
 });

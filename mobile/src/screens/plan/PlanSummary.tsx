@@ -7,7 +7,6 @@ import { RoutePreview } from '../../components/RouteMap';
 import { Text } from '../../components/Text';
 import { formatDistance, formatDuration, t as translate } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
-import { Readiness } from './Readiness';
 
 interface Total {
   value: string;
@@ -15,7 +14,7 @@ interface Total {
   isWarning?: boolean;
 }
 
-function stopsTotal(trip: Trip, { stops, totals }: Timeline): Total {
+function stopsTotal(trip: Trip, { stops, totals, dayEnd }: Timeline): Total {
   const value = translate('common.stops', { count: totals.places });
   const visited = stops.filter(
     ({ stop, place }) => place && (stop.arrivedAt || trip.recap.ticked.includes(place.id)),
@@ -28,9 +27,10 @@ function stopsTotal(trip: Trip, { stops, totals }: Timeline): Total {
     return { value, label: translate('plan.totals.warnings', { count: warned }), isWarning: true };
   }
   const count = trip.wontFit.length;
+  const allFit = dayEnd.kind === 'polarNight' ? 'allFitInTheDark' : 'allFit';
   return count > 0
     ? { value, label: translate('plan.totals.wontFit', { count }), isWarning: true }
-    : { value, label: translate('plan.totals.allFit') };
+    : { value, label: translate(`plan.totals.${allFit}`) };
 }
 
 interface PlanSummaryProps {
@@ -99,7 +99,6 @@ export const PlanSummary = memo(function Summary({
           </View>
         ))}
       </View>
-      {trip.state !== 'completed' && <Readiness trip={trip} />}
     </View>
   );
 });
@@ -112,7 +111,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  map: { height: 164, backgroundColor: colors.sunken },
+  map: { height: 144, backgroundColor: colors.sunken },
   smallMap: { height: 116 },
   busy: { position: 'absolute', top: spacing.md, right: spacing.md },
   totals: {
@@ -121,8 +120,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: 6,
   },
   total: { flexGrow: 1 },
-  value: { fontSize: 19, lineHeight: 24 },
+  value: { fontSize: 18, lineHeight: 22 },
 });

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectOfflineReadiness } from '../../store/routing/routingSlice';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const ICONS = {
   ready: 'check-circle-outline',
@@ -34,11 +34,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 7,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
+    paddingTop: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

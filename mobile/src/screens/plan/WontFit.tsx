@@ -60,7 +60,7 @@ export const WontFit = memo(function LeftOut({
               {place.title}
             </Text>
             <Text variant="detail" color="muted">
-              {leftOutText(detail, trip.date)}
+              {leftOutText(detail, trip)}
             </Text>
           </Touchable>
           <Button

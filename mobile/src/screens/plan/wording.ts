@@ -1,12 +1,13 @@
 import {
+  dayEndOf,
   MAX_PLANNED_PLACES,
   type DayEnd,
   type LeftOutDetail,
-  type LocalDate,
   type Place,
   type Stop,
   type StopWarning,
   type TimelineStop,
+  type Trip,
   type TripChanges,
   type TripFix,
 } from '@walkday/core';
@@ -56,14 +57,19 @@ export function warningText(warning: StopWarning, dayEnd: DayEnd): string {
   }
 }
 
-export function leftOutText(detail: LeftOutDetail, date: LocalDate): string {
+export function leftOutText(detail: LeftOutDetail, { city, date }: Trip): string {
   switch (detail.kind) {
     case 'closedAllDay':
       return t('plan.wontFit.closedAllDay', { weekday: formatDate(date, 'weekday') });
     case 'tooFar':
       return t('plan.wontFit.tooFar', { duration: formatDuration(detail.walkMinutes) });
     case 'needsDaylight':
-      return t('plan.wontFit.needsDaylight', { duration: formatDuration(detail.minutes) });
+      return t(
+        dayEndOf(city, date).kind === 'sunset'
+          ? 'plan.wontFit.needsDaylight'
+          : 'plan.wontFit.needsTime',
+        { duration: formatDuration(detail.minutes) },
+      );
     case 'tooMany':
       return t('plan.wontFit.tooMany', { count: MAX_PLANNED_PLACES });
     default:
