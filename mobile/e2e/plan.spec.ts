@@ -207,6 +207,21 @@ test('a saved trip opened after its day says so, and moves to another', async ({
   await expect(text(page, 'This day has passed')).toHaveCount(0);
 });
 
+test('a trip begun the evening before can be put back on its day', async ({ page }) => {
+  await page.clock.setSystemTime(new Date('2027-01-05T20:00:00Z'));
+  await openPlan(page, savedTrip(ABC));
+  await press(page, 'Go');
+  await expect(button(page, "I'm here")).toBeVisible();
+  await press(page, 'Back');
+  await expect(text(page, 'It no longer all fits')).toBeVisible();
+  await press(page, 'Date & time');
+  await page.getByRole('radio', { name: 'Wednesday 6 January 2027' }).click();
+  await page.getByRole('textbox', { name: 'Start time in Rome' }).fill('9');
+  await press(page, 'Done');
+  await expect(stopTimes(page)).toHaveText(['09:10', '10:05', '11:00']);
+  await expect(button(page, 'Go')).toBeVisible();
+});
+
 test('one tap moves the start so that the viewpoint ends at sunset', async ({ page }) => {
   await openPlan(page, savedTrip(inALine(['Arch'], ['Terrace', { kind: 'viewpoint' }])));
   await press(page, 'Start at 15:15 to reach Terrace for sunset');

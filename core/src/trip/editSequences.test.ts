@@ -4,6 +4,7 @@ import {
   addLunchBreak,
   arriveAtStop,
   bestOrder,
+  canChangeDay,
   changeDay,
   changeVisit,
   clockOfMinutes,
@@ -53,7 +54,7 @@ const ACTIONS = {
   lunch: (trip, _n, context) => finish(addLunchBreak(trip, context)),
   best: (trip, _n, context) => finish(bestOrder(trip, context)),
   day: (trip, n, context) =>
-    trip.state !== 'active' &&
+    canChangeDay(trip) &&
     finish(changeDay(trip, { date: addDays(trip.date, n % 3), startTime: clockFor(n) }, context)),
   fix: (trip, n) => trip.state !== 'active' && nth(finish(findFixes(trip, { now: 0 })), n)?.trip,
   save: trip => trip.state === 'draft' && { ...trip, state: 'saved' },

@@ -3,6 +3,7 @@ import type { Search } from '../planner/search';
 import { LUNCH_MINUTES, MAX_VISIT_MINUTES } from '../planner/wishes';
 import { agendaOf, tripOf, type Agenda, type Entry, type TripContext } from './agenda';
 import { replanned, settled, withEntry } from './arrange';
+import { stopsBehind } from './progress';
 
 // Each edit returns a new trip, so undo is keeping the old one. After an edit, a draft that was never
 // dragged is planned again, and any other trip keeps its order. A `placeId` of null is the break.
@@ -79,13 +80,19 @@ export function* changeVisit(
 
 export type DayChange = Partial<Pick<Trip, 'date' | 'startTime' | 'start'>>;
 
-/** Changes the date, the start time or the starting point. */
+/** Changes the date, the start time or the starting point. That takes back a Go that led nowhere. */
 export function* changeDay(trip: Trip, change: DayChange, context: TripContext): Search<Trip> {
   const { date = trip.date, startTime = trip.startTime, start = trip.start } = change;
   const resumed = date === trip.date ? trip.resumed : null;
-  const agenda = agendaOf(trip, context.walkTimes, { date, startTime, start, resumed });
+  const putOff = trip.state === 'active' &&
+    canChangeDay(trip) && { state: 'saved' as const, startedAt: null };
+  const agenda = agendaOf(trip, context.walkTimes, { date, startTime, start, resumed, ...putOff });
   return tripOf(yield* settled(agenda), context.now);
 }
+
+/** Until a stop is reached or skipped, a trip can be put off, even after Go. */
+export const canChangeDay = (trip: Trip): boolean =>
+  trip.state !== 'completed' && stopsBehind(trip) === 0;
 
 export const hasBreak = (trip: Trip): boolean => trip.stops.some(stop => stop.placeId === null);
 

@@ -1,11 +1,14 @@
 import {
   addLunchBreak,
+  canChangeDay,
+  changeDay,
   finish,
   moveStop,
   outlookOf,
   replanFromHere,
   retimeFromHere,
   routePointsOf,
+  setOut,
   timelineOf,
   toTimestamp,
   type Trip,
@@ -126,4 +129,17 @@ test.each([
     nextArrival: romeTime(next),
     isCrowded,
   });
+});
+
+test('a Go tapped the evening before is taken back by choosing the day again', () => {
+  const evening = at('21:00', '2027-01-05');
+  const begun = setOut(planned, null, evening);
+  const { date, startTime, stops } = planned;
+  expect(finish(changeDay(begun, { date, startTime }, evening))).toMatchObject({
+    state: 'saved',
+    startedAt: null,
+    date,
+    stops,
+  });
+  expect([begun, marked(begun, { a: { skipped: true } })].map(canChangeDay)).toEqual([true, false]);
 });

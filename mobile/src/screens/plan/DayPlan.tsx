@@ -91,14 +91,7 @@ export function DayPlan({ trip }: { trip: Trip }) {
           {isUnderWay && (
             <RunningLateCard trip={trip} walkTimes={walkTimes} onReplan={open.replan} />
           )}
-          {!isOver && (
-            <PlanTools
-              trip={trip}
-              isSmall={isSmall}
-              edits={edits}
-              onDay={isAhead ? open.day : undefined}
-            />
-          )}
+          {!isOver && <PlanTools trip={trip} isSmall={isSmall} edits={edits} onDay={open.day} />}
           <Timeline
             trip={trip}
             walkTimes={walkTimes}

@@ -1,4 +1,4 @@
-import { hasBreak, type Trip } from '@walkday/core';
+import { canChangeDay, hasBreak, type Trip } from '@walkday/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +10,15 @@ interface PlanToolsProps {
   trip: Trip;
   edits: PlanEdits;
   isSmall: boolean;
-  /** Absent once the walk has begun, when Re-plan also takes the place of Best order. */
-  onDay?: () => void;
+  onDay: () => void;
 }
 
 export const PlanTools = memo(function Tools({ trip, edits, isSmall, onDay }: PlanToolsProps) {
   const { t } = useTranslation();
   const hasStops = trip.stops.length > 0;
+  const offersDay = canChangeDay(trip);
+  // Under way, Re-plan takes its place.
+  const offersBestOrder = hasStops && trip.state !== 'active';
   const offersLunch = hasStops && !hasBreak(trip);
   const tool = ({ icon, ...props }: ButtonProps) => (
     <Button
@@ -27,21 +29,20 @@ export const PlanTools = memo(function Tools({ trip, edits, isSmall, onDay }: Pl
       {...props}
     />
   );
-  if (!onDay && !offersLunch) {
+  if (!offersDay && !offersLunch) {
     return null;
   }
   return (
     <View style={styles.tools}>
-      {onDay && tool({ icon: 'calendar-clock', label: t('plan.tools.day'), onPress: onDay })}
+      {offersDay && tool({ icon: 'calendar-clock', label: t('plan.tools.day'), onPress: onDay })}
       {offersLunch &&
         tool({
           icon: 'plus',
-          label: t(onDay ? 'plan.tools.lunch' : 'plan.tools.addLunch'),
+          label: t(offersDay ? 'plan.tools.lunch' : 'plan.tools.addLunch'),
           'aria-label': t('plan.tools.addLunch'),
           onPress: edits.addLunch,
         })}
-      {hasStops &&
-        onDay &&
+      {offersBestOrder &&
         tool({
           icon: 'auto-fix',
           variant: trip.orderIsTravellers ? 'primary' : 'soft',

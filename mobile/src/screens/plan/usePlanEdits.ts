@@ -1,6 +1,7 @@
 import {
   addLunchBreak,
   bestOrder,
+  canRestorePlan,
   changeDay,
   changesBetween,
   changeVisit,
@@ -67,7 +68,8 @@ export function usePlanEdits(tripId: string) {
         editing.then(result => {
           if (result) {
             const message = describe(result, changesBetween(result.before, result.after));
-            notify(message, isBrief ? undefined : { label: t('common.undo'), onPress: undo });
+            const offersUndo = !isBrief && canRestorePlan(result.after, result.before);
+            notify(message, offersUndo ? { label: t('common.undo'), onPress: undo } : undefined);
           } else if (ifUnchanged) {
             notify(ifUnchanged);
           }
