@@ -68,3 +68,14 @@ test('a purchase is restored after local data is deleted, until it expires', asy
   await press(page, 'Restore purchase');
   await expect(text(page, /no active subscription/)).toBeVisible();
 });
+
+test('a tap beside a sheet closes it, and does not reach the screen behind', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  const behind = await page.getByRole('button', { name: 'See plans' }).boundingBox();
+  await press(page, 'Delete local data');
+  await page.getByRole('button', { name: 'Cancel' }).hover();
+  await page.mouse.click(behind.x + 100, behind.y + 20);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Subscribe' })).toHaveCount(0);
+});

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { SheetHost } from '../components/Sheet';
 import { useRoutingRetries } from '../hooks/useRoutingRetries';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { launch } from '../store/launch';
@@ -31,9 +31,9 @@ export function LaunchedApp({ initialState }: { initialState?: InitialState }) {
       theme={THEME}
       initialState={initialState}
       documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

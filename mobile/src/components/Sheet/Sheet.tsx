@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
@@ -13,7 +8,9 @@ import { colors, durations, easing, radii, spacing } from '../../theme';
 import { ActionBar } from '../ActionBar';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { Backdrop } from './Backdrop';
 import { SheetDialog, type SheetDialogHandle } from './SheetDialog';
+import { SheetLayer, useCountAsOpen } from './SheetHost';
 
 export { SheetTextInput } from './SheetTextInput';
 
@@ -29,17 +26,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    accessible={false}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={1}
-    style={[props.style, styles.backdrop]}
-  />
-);
-
 /** A bottom sheet as tall as its content, over everything. It is open for as long as it is mounted. */
 export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
   const { t } = useTranslation();
@@ -49,6 +35,8 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
   const footerHeight = (actions ? (actionsSize?.height ?? 0) : spacing.xl) + insets.bottom;
   const mounted = useRef(false);
   const dialog = useRef<SheetDialogHandle>(null);
+  const dismiss = () => sheet.current?.dismiss();
+  useCountAsOpen();
 
   useEffect(() => {
     const setMounted = (isMounted: boolean) => {
@@ -84,9 +72,10 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
       handleComponent={null}
       backgroundComponent={null}
       backdropComponent={Backdrop}
+      containerComponent={SheetLayer}
       // The library also reports the slide that follows an unmount, when another sheet may be open.
       onDismiss={() => mounted.current && onClose()}>
-      <SheetDialog ref={dialog} title={title} style={styles.sheet}>
+      <SheetDialog ref={dialog} title={title} onEscape={dismiss} style={styles.sheet}>
         <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           {!bare && (
             <Text role="heading" variant="heading" style={styles.title}>
@@ -100,7 +89,7 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
           icon="close"
           label={t('common.close')}
           variant={bare ? 'raised' : 'plain'}
-          onPress={() => sheet.current?.dismiss()}
+          onPress={dismiss}
           style={[styles.close, bare && styles.closeOverPicture]}
         />
         {actions && (
@@ -116,7 +105,6 @@ export function Sheet({ title, bare, actions, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.scrim },
   sheet: {
     flex: 1,
     overflow: 'hidden',

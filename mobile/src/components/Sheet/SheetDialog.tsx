@@ -8,12 +8,14 @@ export interface SheetDialogHandle {
 interface SheetDialogProps {
   ref: Ref<SheetDialogHandle>;
   title: string;
+  /** VoiceOver's gesture for going back. */
+  onEscape: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A sheet slides out after its owner has unmounted, when a second tap must not act a second time. */
-export function SheetDialog({ ref, title, style, children }: SheetDialogProps) {
+export function SheetDialog({ ref, title, onEscape, style, children }: SheetDialogProps) {
   const [isLeaving, setLeaving] = useState(false);
   useImperativeHandle(ref, () => ({ setLeaving }), []);
   return (
@@ -22,6 +24,7 @@ export function SheetDialog({ ref, title, style, children }: SheetDialogProps) {
       aria-modal
       aria-label={title}
       aria-hidden={isLeaving}
+      onAccessibilityEscape={onEscape}
       style={[style, isLeaving && styles.leaving]}>
       {children}
     </View>
