@@ -17,3 +17,5 @@ export const GeoJSONSource = ({ id, ...props }) => <View testID={id} {...props} 
 export const Layer = () => null;
 
 export const Images = () => null;
+
+export const OfflineManager = { clearAmbientCache: jest.fn(async () => undefined) };

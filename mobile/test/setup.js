@@ -33,6 +33,9 @@ jest.mock(
   'react-native-file-access',
   () => require('react-native-file-access/jest/mock').mockRnfaModule,
 );
+require('react-native').NativeModules.FastImageView = {
+  clearDiskCache: jest.fn(async () => undefined),
+};
 
 // Location, compass and map
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));

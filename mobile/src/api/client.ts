@@ -23,6 +23,13 @@ export function setBearerToken(token: string | null): void {
   client.defaults.headers.common.Authorization = token ? `Bearer ${token}` : undefined;
 }
 
+let generation = 0;
+
+/** Drops the answers to the calls that are under way, so that none brings deleted data back. */
+export function disownCalls(): void {
+  generation++;
+}
+
 /** Makes one call and validates its answer. Raw errors, which hold positions and tokens, stay here. */
 export async function request<T>(
   schema: z.ZodType<T>,
@@ -31,8 +38,12 @@ export async function request<T>(
   if (BACKEND_URL === null) {
     return { error: { kind: 'unreachable' } };
   }
+  const askedIn = generation;
   try {
     const { data, headers } = await client.request<unknown>(config);
+    if (askedIn !== generation) {
+      return { error: { kind: 'cancelled' } };
+    }
     const answer = schema.safeParse(data);
     return answer.success ? { data: answer.data, headers } : { error: { kind: 'unreachable' } };
   } catch (error) {

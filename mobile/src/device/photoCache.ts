@@ -16,14 +16,20 @@ export function cachePhoto(cityId: string, url: string): Promise<string | null> 
   const photos = byCity.get(cityId) ?? new Map<string, CachedPhoto>();
   byCity.set(cityId, photos);
   const photo: CachedPhoto = photos.get(url) ?? {
-    loading: storePhoto(cityId, url).then(
-      uri => (photo.uri = uri),
-      () => {
+    loading: storePhoto(cityId, url)
+      .then(async uri => {
+        if (byCity.has(cityId)) {
+          return (photo.uri = uri);
+        }
+        // Its city's photos were removed while it was on its way.
+        await removeStoredPhotos(cityId);
+        return null;
+      })
+      .catch(() => {
         // No signal is the usual cause. The drawing shows instead, and the next look tries again.
         photos.delete(url);
         return null;
-      },
-    ),
+      }),
   };
   photos.set(url, photo);
   return photo.loading;

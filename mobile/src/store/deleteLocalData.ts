@@ -1,4 +1,6 @@
+import { disownCalls } from '../api/client';
 import { clearSharedCards } from '../device/cardShare';
+import { clearPhotoCopies, clearTiles } from '../device/libraryCaches';
 import { evictAllPhotos } from '../device/photoCache';
 import { deleteAllRecapPhotos } from '../device/recapPhotos';
 import { t } from '../i18n';
@@ -8,11 +10,12 @@ import { localDataDeleted } from './lifecycle';
 import { notify } from './notify';
 import type { AppThunk } from './types';
 
-/** Leaves no decision, trip, deck, photo or token. The receipt stays, as an app store's would. */
+/** Leaves no decision, trip, deck, photo, tile or token. The receipt stays, as an app store's would. */
 export const deleteLocalData =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { storage }) => {
     const { receipt } = getState().entitlement;
+    disownCalls();
     dispatch(localDataDeleted());
     await storage.clear();
     if (receipt) {
@@ -23,6 +26,8 @@ export const deleteLocalData =
       evictAllPhotos(),
       deleteAllRecapPhotos(),
       clearSharedCards(),
+      clearPhotoCopies(),
+      clearTiles(),
     ]);
     notify(t('settings.data.deleted'));
   };

@@ -1,4 +1,8 @@
-import { cacheTripContent, evictOldCityPhotos } from './cities/cacheReactions';
+import {
+  cacheTripContent,
+  dropCopiesOfRemovedPhotos,
+  evictOldCityPhotos,
+} from './cities/cacheReactions';
 import { forgetAskedForOnceSaved } from './day/forgetAskedFor';
 import { settleDecisionsAfterTrips } from './decisions/changeDecisions';
 import { removeRecapFiles } from './recap/removeRecapFiles';
@@ -17,6 +21,7 @@ export const REACTIONS: ((listen: Listen) => void)[] = [
   // Caches
   cacheTripContent,
   evictOldCityPhotos,
+  dropCopiesOfRemovedPhotos,
   // Recap
   removeRecapFiles,
 ];

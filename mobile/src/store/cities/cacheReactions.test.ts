@@ -1,14 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
 import { BUILT_IN_CITIES, toTimestamp } from '@walkday/core';
+import { NativeModules } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
 import { fakeBackend } from '../../../test/fakeBackend';
+import { OfflineManager } from '../../../test/fakeMapLibre';
 import { filesIn, resetPhoneFiles } from '../../../test/fakePhotoLibrary';
 import { flushStorage, launchStore } from '../../../test/renderApp';
 import { savedTrip } from '../../../test/savedTrip';
 import { keyValueStore } from '../../device/keyValueStore';
 import { cachePhoto, evictAllPhotos } from '../../device/photoCache';
 import { deleteLocalData } from '../deleteLocalData';
-import { tripChanged } from '../trips/tripsSlice';
+import { tripChanged, tripDeleted } from '../trips/tripsSlice';
 import { cityOpened } from './citiesSlice';
 
 const PHOTO = 'https://photos.example/a.jpg';
@@ -66,4 +68,46 @@ test("saving a trip fetches its stops' photos and stories", async () => {
   expect(await keyValueStore.getAllKeys()).toEqual(
     expect.arrayContaining(places.map(({ id }) => `story/${id}`)),
   );
+});
+
+test('what is still on its way when local data is deleted is not kept', async () => {
+  const trip = await savedTrip('t');
+  const places = trip.places.map(place => ({ ...place, photoUrl: `${PHOTO}?${place.id}` }));
+  let letThrough;
+  const slowSignal = new Promise(resolve => (letThrough = resolve));
+  const story = jest.fn(async ({ url }) => {
+    await slowSignal;
+    const placeId = url.split('/')[2];
+    return { data: { placeId, summary: 'More', attribution: 'Wikipedia', sourceUrl: null } };
+  });
+  fakeBackend(Object.fromEntries(places.map(({ id }) => [`GET /places/${id}/story`, story])));
+  const download = FileSystem.fetch.getMockImplementation();
+  FileSystem.fetch.mockImplementation((...call) => slowSignal.then(() => download(...call)));
+  const store = await launchStore();
+  store.dispatch(tripChanged({ ...trip, places }));
+  await waitFor(() => expect(story).toHaveBeenCalled());
+
+  await store.dispatch(deleteLocalData());
+  letThrough();
+  await new Promise(resolve => setTimeout(resolve, 50));
+  await flushStorage(store);
+  expect(await keyValueStore.getAllKeys()).toEqual([]);
+  expect(photoFolders()).toEqual([]);
+  expect(story).toHaveBeenCalledTimes(1);
+});
+
+test("removed photos leave no copy in the image view's cache, and deleted data no tiles", async () => {
+  const clearCopies = NativeModules.FastImageView.clearDiskCache.mockClear();
+  OfflineManager.clearAmbientCache.mockClear();
+  const trip = await savedTrip('t');
+  const withPhotos = (...photos) => tripChanged({ ...trip, recap: { ...trip.recap, photos } });
+  const store = await launchStore();
+  store.dispatch(withPhotos({ uri: 't/a.jpg' }, { uri: 't/b.jpg' }));
+  expect(clearCopies).not.toHaveBeenCalled();
+  store.dispatch(withPhotos({ uri: 't/a.jpg' }));
+  store.dispatch(tripDeleted('t'));
+  expect(clearCopies).toHaveBeenCalledTimes(2);
+  await store.dispatch(deleteLocalData());
+  expect(clearCopies).toHaveBeenCalledTimes(3);
+  expect(OfflineManager.clearAmbientCache).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,8 @@
+import { clearPhotoCopies } from '../../device/libraryCaches';
 import { cachePhoto, evictCityPhotos } from '../../device/photoCache';
 import { loadStory } from '../stories/storiesSlice';
-import { tripChanged } from '../trips/tripsSlice';
-import type { Listen } from '../types';
+import { selectTrip, tripChanged } from '../trips/tripsSlice';
+import type { Listen, RootState } from '../types';
 import { cityOpened, selectRecentCities } from './citiesSlice';
 
 const CITIES_WITH_PHOTOS = 20;
@@ -20,18 +21,33 @@ export function evictOldCityPhotos(listen: Listen): void {
 export function cacheTripContent(listen: Listen): void {
   listen({
     actionCreator: tripChanged,
-    effect: async ({ payload: trip }, { dispatch, getOriginalState }) => {
+    effect: async ({ payload: trip }, { dispatch, getOriginalState, getState }) => {
       if (trip.state === 'draft' || trip.state === getOriginalState().trips[trip.id]?.state) {
         return;
       }
       for (const place of trip.places.filter(({ id }) =>
         trip.stops.some(stop => stop.placeId === id),
       )) {
+        if (!selectTrip(getState(), trip.id)) {
+          return;
+        }
         await Promise.all([
           dispatch(loadStory(place)),
           place.photoUrl && cachePhoto(place.cityId, place.photoUrl),
         ]);
       }
     },
+  });
+}
+
+const ownPhotoCount = ({ trips }: RootState) =>
+  Object.values(trips).reduce((count, trip) => count + trip.recap.photos.length, 0);
+
+/** A photo that the traveller removes, alone or with its trip, leaves no copy behind. */
+export function dropCopiesOfRemovedPhotos(listen: Listen): void {
+  listen({
+    predicate: (_action, now, before) =>
+      now.trips !== before.trips && ownPhotoCount(now) < ownPhotoCount(before),
+    effect: clearPhotoCopies,
   });
 }
