@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findBuiltInCity } from '@walkday/core';
 import { fakeBackend } from '../../../test/fakeBackend';
-import { renderApp } from '../../../test/renderApp';
+import { flushStorage, launchStore, renderApp } from '../../../test/renderApp';
+import { savedTrip } from '../../../test/savedTrip';
+import { setAppState } from '../../../test/walkHarness';
+import { keyValueStore } from '../../device/keyValueStore';
+import { tripChanged } from '../../store/trips/tripsSlice';
 
 const type = text => fireEvent.changeText(screen.getByLabelText('Search any city'), text);
 const town = name => ({ ...findBuiltInCity('rome'), id: name.toLowerCase(), name, builtIn: false });
@@ -13,6 +17,7 @@ test('search waits for two characters and a pause, and sends them as typed', asy
   ['Т', 'Тв', 'Тверь'].forEach(type);
   await screen.findByText('No city found');
   expect(search.mock.calls.map(([request]) => request.params.q)).toEqual(['Тверь']);
+  expect(search.mock.calls[0][0].headers['Cache-Control']).toBe('no-store');
 });
 
 test('a slow answer never replaces a newer one', async () => {
@@ -38,4 +43,33 @@ test('with no connection it says so, and built-in cities still match', async () 
   type('lisb');
   await screen.findByText('Search needs a connection');
   expect(screen.getByText('Lisbon, Portugal')).toBeOnTheScreen();
+});
+
+test('a searched city whose record is damaged comes back from its trip', async () => {
+  const store = await launchStore();
+  store.dispatch(
+    tripChanged(await savedTrip('t', 'rome', { cityId: 'pavia', city: town('Pavia') })),
+  );
+  await flushStorage(store);
+  await keyValueStore.setItem('city/pavia', '{"version":1,"da');
+  await renderApp();
+  expect(screen.getByText('Pavia, Italy')).toBeOnTheScreen();
+});
+
+test('covers that found no connection at launch are asked for on coming back', async () => {
+  await renderApp();
+  const covers = jest.fn(() => ({ data: {} }));
+  fakeBackend({ 'GET /cities/covers': covers });
+  await setAppState('active');
+  expect(covers).toHaveBeenCalledTimes(1);
+});
+
+test('of two walks under way, the one walked last is offered', async () => {
+  const store = await launchStore();
+  const underWay = (id, startTime, updatedAt) =>
+    savedTrip(id, 'rome', { name: id, state: 'active', startTime, updatedAt });
+  store.dispatch(tripChanged(await underWay('Morning', '09:00', '2027-01-06T14:00:00.000Z')));
+  store.dispatch(tripChanged(await underWay('Noon', '12:00', '2027-01-06T11:00:00.000Z')));
+  await renderApp({ store });
+  expect(screen.getByRole('button', { name: 'Resume Morning' })).toBeOnTheScreen();
 });

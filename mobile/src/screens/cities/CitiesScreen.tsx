@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { TabHeadline } from '../../components/TabPage';
+import { onForeground } from '../../device/foreground';
 import { loadCovers } from '../../store/cities/loadCovers';
 import { useCitySearch } from '../../store/cities/useCitySearch';
-import { useAppDispatch } from '../../store/hooks';
+import { selectCovers } from '../../store/cities/citiesSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { CityGrid } from './CityGrid';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
@@ -14,12 +16,15 @@ export function CitiesScreen() {
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');
   const [search, retry] = useCitySearch(query);
+  const hasCovers = useAppSelector(state => selectCovers(state) !== undefined);
+  const [coverTries, retryCovers] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
     const controller = new AbortController();
     void dispatch(loadCovers(controller.signal));
     return () => controller.abort();
-  }, [dispatch]);
+  }, [coverTries, dispatch]);
+  useEffect(() => (hasCovers ? undefined : onForeground(retryCovers)), [hasCovers]);
 
   return (
     <Screen header={<TabHeadline eyebrow={t('cities.eyebrow')} title={t('cities.title')} />}>

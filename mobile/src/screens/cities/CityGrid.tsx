@@ -28,6 +28,7 @@ function GridHeader() {
             horizontal
             data={recent}
             renderItem={renderRecent}
+            keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             style={styles.bleed}
             contentContainerStyle={styles.recent}

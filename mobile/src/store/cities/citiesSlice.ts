@@ -23,7 +23,13 @@ export const citiesSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(storedRecordsLoaded, (state, { payload }) => {
-      state.opened = payload.city;
+      state.opened = { ...payload.city };
+      // A searched city whose own record was set aside lives on in its trips.
+      for (const { city, createdAt } of Object.values(payload.trip)) {
+        if (!city.builtIn) {
+          state.opened[city.id] ??= { ...city, lastOpened: createdAt };
+        }
+      }
       state.covers = payload.covers;
     }),
 });

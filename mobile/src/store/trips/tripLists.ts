@@ -4,8 +4,11 @@ import type { RootState } from '../types';
 
 const STATE_ORDER: Trip['state'][] = ['active', 'saved', 'completed'];
 
-/** The walk under way, then the next days first, then the latest memories first. */
+/** The walk last under way, then the next days first, then the latest memories first. */
 function byRelevance(a: Trip, b: Trip): number {
+  if (a.state === 'active' && b.state === 'active') {
+    return Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
+  }
   const byDate = `${a.date} ${a.startTime}`.localeCompare(`${b.date} ${b.startTime}`);
   return (
     STATE_ORDER.indexOf(a.state) - STATE_ORDER.indexOf(b.state) ||
