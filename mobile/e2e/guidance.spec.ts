@@ -138,6 +138,10 @@ test('running late leads to the Day Plan, and End day to a recap with no way bac
   await goOn(page, trip);
   await press(page, 'Skip');
   await expect(nextStop(page)).toContainText('Stop 2 of 4');
+  await expect(async () => {
+    const notice = await page.getByTestId('notice').boundingBox({ timeout: 1000 });
+    expect(notice.y + notice.height).toBeLessThan((await nextStop(page).boundingBox()).y);
+  }).toPass();
   await press(page, 'Undo');
   await expect(nextStop(page)).toContainText('Stop 1 of 4');
 

@@ -26,10 +26,11 @@ export function App({ store, initialState }: AppProps) {
         <SafeAreaProvider>
           <TextScaleContext value={useSystemTextScale()}>
             <StatusBar barStyle="dark-content" />
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <LaunchedApp initialState={initialState} />
-            </ErrorBoundary>
-            <Notices />
+            <Notices>
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <LaunchedApp initialState={initialState} />
+              </ErrorBoundary>
+            </Notices>
           </TextScaleContext>
         </SafeAreaProvider>
       </Provider>

@@ -5,7 +5,7 @@ import type { Maneuver } from '../model/route';
 import type { Trip } from '../model/trip';
 import { MINUTE_MS } from '../time/calendar';
 import { plannedArrivalOf } from '../trip/progress';
-import { isAccurate, type Fix } from './fix';
+import { isAccurate, isApproximate, type Fix } from './fix';
 import { isInTown, isPastTheStreets, type Walk } from './followFix';
 import { legTo, trackedTo, type GuidedLeg } from './guide';
 import { firstBeyond, pointAlong, type Line } from './line';
@@ -21,7 +21,7 @@ export interface Turn {
 
 export interface Beeline {
   kind: 'beeline';
-  why: 'estimated' | 'lastStretch' | 'rerouting' | 'offRoute' | 'weakSignal' | 'outOfTown';
+  why: 'estimated' | 'lastStretch' | 'rerouting' | 'offRoute' | 'weakSignal';
 }
 
 export interface Directions {
@@ -42,8 +42,9 @@ export type Guidance =
   | { phase: 'finished'; next?: undefined; visited: NumberedStop | null }
   | { phase: 'resting'; next: NumberedStop; visited: NumberedStop }
   | { phase: 'locked'; next: NumberedStop }
-  /** `directions` is null until there is a fix. */
-  | { phase: 'walking'; next: NumberedStop; directions: Directions | null; isAsking: boolean };
+  | { phase: 'walking'; next: NumberedStop; directions: Directions; isAsking: boolean }
+  /** Walking, with no position to guide from. */
+  | { phase: 'unplaced'; next: NumberedStop; why: 'noFix' | 'approximate' | 'outOfTown' };
 
 /** A turn stays up until the walker is surely past it, since fixes scatter ahead of them too. */
 const PAST_TURN_METERS = 8;
@@ -77,10 +78,7 @@ function alongLine({ minutes, tracking: { along } }: GuidedLeg, line: Line) {
   };
 }
 
-function whyNoTurn(trip: Trip, leg: GuidedLeg, fix: Fix, place: LatLon): Beeline['why'] | null {
-  if (!isInTown(trip, fix)) {
-    return 'outOfTown';
-  }
+function whyNoTurn(leg: GuidedLeg, fix: Fix, place: LatLon): Beeline['why'] | null {
   if (!leg.line) {
     return 'estimated';
   }
@@ -93,7 +91,7 @@ function whyNoTurn(trip: Trip, leg: GuidedLeg, fix: Fix, place: LatLon): Beeline
   return leg.tracking.matchedAt === null ? 'weakSignal' : null;
 }
 
-function directionsTo(next: NumberedStop, { trip, guide }: Walk, fix: Fix): Directions {
+function directionsTo(next: NumberedStop, { guide }: Walk, fix: Fix): Directions {
   const known = legTo(next, guide);
   const leg = known === guide.leg ? known : trackedTo(known, fix);
   const bearingToStop = bearingDegrees(fix, next.place);
@@ -104,7 +102,7 @@ function directionsTo(next: NumberedStop, { trip, guide }: Walk, fix: Fix): Dire
     isSignalWeak: !isAccurate(fix),
     line: leg.line?.corners ?? null,
   };
-  const why = whyNoTurn(trip, leg, fix, next.place);
+  const why = whyNoTurn(leg, fix, next.place);
   const turn = why ? null : nextTurn(leg);
   if (turn && leg.line) {
     return { ...shared, ...alongLine(leg, leg.line), cue: turn };
@@ -134,10 +132,17 @@ export function guidanceOf(walk: Walk, isSubscriber: boolean): Guidance {
   if (isGuidanceLocked(trip, isSubscriber)) {
     return { phase: 'locked', next };
   }
+  const { fix } = guide;
+  if (!fix) {
+    return { phase: 'unplaced', next, why: 'noFix' };
+  }
+  if (isApproximate(fix) || !isInTown(trip, fix)) {
+    return { phase: 'unplaced', next, why: isApproximate(fix) ? 'approximate' : 'outOfTown' };
+  }
   return {
     phase: 'walking',
     next,
-    directions: guide.fix && directionsTo(next, walk, guide.fix),
+    directions: directionsTo(next, walk, fix),
     isAsking: guide.question === next.place.id,
   };
 }

@@ -134,8 +134,8 @@ describe('off the line', () => {
 
   test('never sends a position that is far from the city', () => {
     const walker = new Walker(blocksTrip());
-    const directions = walker.walk(Array(30).fill(offset(0, 30_000))).at(-1);
-    expect(directions.cue.why).toBe('outOfTown');
+    walker.walk(Array(30).fill(offset(0, 30_000)));
+    expect(walker.guidance).toMatchObject({ phase: 'unplaced', why: 'outOfTown' });
     expect(walker.reroutes).toEqual([]);
   });
 

@@ -24,6 +24,8 @@ const NEEDED: Permission[] =
     ? [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]
     : [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION, PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION];
 
+const MAX_FIX_AGE_MS = 30_000;
+
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 const TIMEOUT = 3;
@@ -74,17 +76,21 @@ export const takeFix = (mayPrompt: boolean): Promise<FixResult> =>
       {
         enableHighAccuracy: true,
         timeout: 8000,
-        maximumAge: 30_000,
+        maximumAge: MAX_FIX_AGE_MS,
         showLocationDialog: mayPrompt,
         forceRequestLocation: true,
       },
     ),
   );
 
+/** An iOS watch opens with the last position that the phone knew, however long ago that was. */
+const isLeftOver = ({ timestamp }: GeoPosition) =>
+  Platform.OS === 'ios' && Date.now() - timestamp > MAX_FIX_AGE_MS;
+
 /** About one fix a second. Returns the way to stop. */
 export function watchFixes(listener: (result: FixResult) => void, mayPrompt: boolean): () => void {
   const watch = Geolocation.watchPosition(
-    position => listener({ fix: fixOf(position) }),
+    position => isLeftOver(position) || listener({ fix: fixOf(position) }),
     error => listener({ failure: failureOf(error) }),
     {
       accuracy: { android: 'high', ios: 'best' },

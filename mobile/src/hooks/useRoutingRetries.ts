@@ -9,8 +9,9 @@ const RETRY_MS = 15_000;
 export function useRoutingRetries(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    const timer = setInterval(() => void dispatch(routeTrips('waiting')), RETRY_MS);
-    const stopListening = onForeground(() => void dispatch(routeTrips()));
+    const retry = () => void dispatch(routeTrips('waiting'));
+    const timer = setInterval(retry, RETRY_MS);
+    const stopListening = onForeground(retry);
     return () => {
       clearInterval(timer);
       stopListening();

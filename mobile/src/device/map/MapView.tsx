@@ -8,6 +8,7 @@ import {
   type StyleSpecification,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { routeFeatures, walkerFeatures } from './features';
 import { MAP_IMAGES } from './images';
 import { PLAIN_STYLE, ROUTE_LAYERS, ROUTE_SOURCE, WALKER_LAYERS, WALKER_SOURCE } from './layers';
@@ -30,9 +31,15 @@ export function MapView(props: MapViewProps) {
 
   // Not through the camera's props, which would ignore a return to the view that it last had.
   useEffect(() => {
-    if (isLoaded && camera) {
-      void cameraRef.current?.setStop({ ...camera, duration: cameraMs, easing: 'ease' });
+    if (!isLoaded || !camera) {
+      return;
     }
+    // iOS fits bounds to the tilt and bearing that the map has, not to those that it is sent to.
+    if (Platform.OS === 'ios' && camera.bounds) {
+      const { pitch, bearing, padding } = camera;
+      void cameraRef.current?.setStop({ pitch, bearing, padding, duration: 0 });
+    }
+    void cameraRef.current?.setStop({ ...camera, duration: cameraMs, easing: 'ease' });
   }, [camera, cameraMs, isLoaded]);
 
   const usableStyle = baseStyle === failedStyle ? null : baseStyle;

@@ -12,6 +12,7 @@ export const guidance = {
   about: 'about {{duration}}',
   planned: 'planned\u00A0for\u00A0{{clock}}',
   late: 'Running {{duration}} late',
+  otherDay: 'Planned for {{date}}',
   replan: 'Re-plan',
   map: {
     overview: 'Show the whole route',
@@ -58,11 +59,17 @@ export const guidance = {
     },
   },
   weakSignal: 'Weak GPS signal',
-  outOfTown: {
-    title: 'You are far from this walk',
-    body: 'Guidance starts once you are in {{city}}.',
+  unplaced: {
+    noFix: { title: 'Finding you…', body: 'This is quickest under open sky.' },
+    approximate: {
+      title: 'Your position is only approximate',
+      body: 'Turns and arrival alerts need precise location. If this lasts, allow it in settings.',
+    },
+    outOfTown: {
+      title: 'You are far from this walk',
+      body: 'Guidance starts once you are in {{city}}.',
+    },
   },
-  locating: { title: 'Finding you…', body: 'This is quickest under open sky.' },
   location: {
     title: 'Enable location for live guidance',
     body: 'Until then, follow the map and tap “I’m here” at each stop.',

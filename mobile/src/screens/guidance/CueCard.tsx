@@ -20,7 +20,7 @@ export function CueCard({ directions, place }: { directions: Directions; place: 
   const words = turn
     ? turnWords(turn.maneuver, place)
     : t('guidance.beeline.head', { direction: compassPoint(bearingToStop) });
-  const why = cue.kind === 'beeline' && cue.why !== 'outOfTown' && cue.why;
+  const why = cue.kind === 'beeline' && cue.why;
   const note = why ? t(`guidance.beeline.${why}`) : isSignalWeak && t('guidance.weakSignal');
 
   // Once for each turn, as a screen reader that read every metre would never stop.

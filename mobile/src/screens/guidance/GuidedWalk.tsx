@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
+import { useNoticesAbove } from '../../components/Notices';
 import { RouteMap } from '../../components/RouteMap';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { walkOn } from '../../store/guidance/walkThunks';
@@ -16,6 +17,9 @@ import { StopPanel } from './StopPanel';
 import { TopCard } from './TopCard';
 import { useLiveGuidance } from './useLiveGuidance';
 import { usePaywallAfterArrival } from './usePaywallAfterArrival';
+
+/** The map's credits lie along the top of the panel. */
+const CREDITS_HEIGHT = 32;
 
 interface GuidedWalkProps {
   trip: Trip;
@@ -51,8 +55,9 @@ export function GuidedWalk({ trip, onOpenPlan, onEndDay }: GuidedWalkProps) {
     isLastFreeArrival && isShown && !isConfirmingEnd,
   );
 
-  const given = guidance.phase === 'walking' ? guidance.directions : null;
-  const directions = given?.cue.kind === 'beeline' && given.cue.why === 'outOfTown' ? null : given;
+  useNoticesAbove(isShown && panel ? panel.height + CREDITS_HEIGHT : null);
+
+  const directions = guidance.phase === 'walking' ? guidance.directions : null;
   const liveLeg = useLiveLeg(directions, guidance.next?.place);
   const stopsAhead = stopsToReach(trip).length;
   const cardTop = insets.top + spacing.md;

@@ -1,8 +1,10 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { estimateLeg } from '@walkday/core';
 import { AppState, DeviceEventEmitter, NativeModules, Vibration } from 'react-native';
 import { openSettings, requestMultiple } from 'react-native-permissions';
-import { legThrough, NINE, offset } from '../../../../core/test/walks';
+import { makePlace } from '../../../../core/test/fixtures';
+import { legThrough, NINE, offset, tripThrough } from '../../../../core/test/walks';
 import { fakeBackend } from '../../../test/fakeBackend';
 import {
   failLocation,
@@ -129,6 +131,63 @@ test('a new line is followed, and no position after the start is stored', async 
   }
   expect(screen.getByTestId('cue')).toHaveTextContent(/Turn right onto Via Tre/);
   expect(tripIn(store)).toBe(atStart);
+});
+
+test('iOS is levelled before it fits the whole route', async () => {
+  await renderWalk();
+  const map = screen.getByTestId('map');
+  fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  fireEvent(map, 'didFinishLoadingStyle');
+  await walkTo(0, 0);
+  setStop.mockClear();
+  await press('Show the whole route');
+  const [level, fit] = setStop.mock.calls.map(([stop]) => stop);
+  expect(level).toEqual({ pitch: 0, bearing: 0, padding: fit.padding, duration: 0 });
+  expect(fit.bounds).toHaveLength(4);
+});
+
+test('the old position that iOS opens a watch with neither arrives nor moves the start', async () => {
+  const store = await renderWalk();
+  const atGo = tripIn(store);
+  await walkTo(200, 300, { at: NINE - 3_600_000 });
+  expect(screen.getByText('Finding you…')).toBeOnTheScreen();
+  expect(tripIn(store)).toBe(atGo);
+});
+
+test('with precise location withheld it says so, and makes up no distance', async () => {
+  await renderWalk();
+  await walkTo(900, -1500, { accuracy: 2000 });
+  expect(screen.getByText('Your position is only approximate')).toBeOnTheScreen();
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/500 m/);
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  await walkTo(0, 0);
+  expect(screen.getByTestId('cue')).toBeOnTheScreen();
+});
+
+test('a walk left open overnight says which day it was for, and keeps its date', async () => {
+  const store = await renderWalk();
+  await press("I'm here");
+  await setAppState('background');
+  jest.setSystemTime(NINE + 25 * 3_600_000);
+  await setAppState('active');
+  expect(screen.getByText('Planned for Wed 6 Jan')).toBeOnTheScreen();
+  expect(screen.queryByText(/Running .* late/)).toBeNull();
+  expect(tripIn(store).date).toBe('2027-01-06');
+});
+
+test('a city with no streets is not asked about again each time the phone is unlocked', async () => {
+  const route = jest.fn(({ body: { coordinates } }) => ({
+    data: { polyline: '', legs: [estimateLeg(...coordinates)] },
+  }));
+  fakeBackend({ 'POST /route/walk': route });
+  await renderWalk(tripThrough([makePlace('near', offset(0, 300))]));
+  await wait(1000);
+  route.mockClear();
+  await setAppState('background');
+  await setAppState('active');
+  await wait(60_000);
+  expect(route).not.toHaveBeenCalled();
 });
 
 describe('without location', () => {

@@ -1,5 +1,6 @@
 import {
   cityClock,
+  cityDate,
   MINUTE_MS,
   minutesLate,
   numberedStops,
@@ -15,7 +16,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLargeText } from '../../hooks/useTextScale';
-import { formatDistance, formatDuration, joinFacts } from '../../i18n/format';
+import { formatDate, formatDistance, formatDuration, joinFacts } from '../../i18n/format';
 import { colors, radii, spacing } from '../../theme';
 
 interface NextStopProps {
@@ -81,7 +82,9 @@ export function NextStop({
         <Touchable onPress={onOpenPlan} style={styles.late}>
           <Icon name="clock-alert-outline" size={18} color="accentDeep" />
           <Text variant="detail" color="accentDeep" maxScale={1.3} style={styles.words}>
-            {t('guidance.late', { duration: formatDuration(late) })}
+            {cityDate(now, trip.city.timezone) === trip.date
+              ? t('guidance.late', { duration: formatDuration(late) })
+              : t('guidance.otherDay', { date: formatDate(trip.date) })}
           </Text>
           <Text variant="label" color="accentDeep" maxScale={1.3}>
             {t('guidance.replan')}

@@ -5,8 +5,14 @@ import { markArrived, walkOn } from '../../store/guidance/walkThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { ArrivalCard } from './ArrivalCard';
 import { CueCard } from './CueCard';
-import { LocationPrompt } from './LocationPrompt';
+import { LocationPrompt, SettingsButton } from './LocationPrompt';
 import { CardButton, MessageCard } from './MessageCard';
+
+const UNPLACED_ICONS = {
+  noFix: 'crosshairs-gps',
+  approximate: 'crosshairs-question',
+  outOfTown: 'map-marker-distance',
+} as const;
 
 interface TopCardProps {
   trip: Trip;
@@ -42,16 +48,19 @@ export function TopCard({ trip, guidance, access, onAskForLocation, onUnlock }: 
     return <LocationPrompt access={access} onAsk={onAskForLocation} />;
   }
 
-  const { directions, isAsking, next } = guidance;
-  if (!directions) {
+  if (guidance.phase === 'unplaced') {
+    const { why } = guidance;
     return (
       <MessageCard
-        icon="crosshairs-gps"
-        title={t('guidance.locating.title')}
-        body={t('guidance.locating.body')}
-      />
+        icon={UNPLACED_ICONS[why]}
+        title={t(`guidance.unplaced.${why}.title`)}
+        body={t(`guidance.unplaced.${why}.body`, { city: trip.city.name })}>
+        {why === 'approximate' && <SettingsButton variant="soft" />}
+      </MessageCard>
     );
   }
+
+  const { directions, isAsking, next } = guidance;
   if (isAsking) {
     return (
       <MessageCard
@@ -68,15 +77,6 @@ export function TopCard({ trip, guidance, access, onAskForLocation, onUnlock }: 
           onPress={() => dispatch(walkOn(trip.id))}
         />
       </MessageCard>
-    );
-  }
-  if (directions.cue.kind === 'beeline' && directions.cue.why === 'outOfTown') {
-    return (
-      <MessageCard
-        icon="map-marker-distance"
-        title={t('guidance.outOfTown.title')}
-        body={t('guidance.outOfTown.body', { city: trip.city.name })}
-      />
     );
   }
   return <CueCard directions={directions} place={next.place} />;

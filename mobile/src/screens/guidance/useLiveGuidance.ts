@@ -35,7 +35,8 @@ export function useLiveGuidance(trip: Trip) {
     return () => controller.abort();
   }, [dispatch, isWatching, tries, trip.id]);
 
-  const isWalking = isShown && guidance.phase === 'walking' && access === 'granted';
+  const isBetweenStops = guidance.phase === 'walking' || guidance.phase === 'unplaced';
+  const isWalking = isShown && isBetweenStops && access === 'granted';
   useEffect(() => (isWalking ? keepAwake() : undefined), [isWalking]);
 
   return { guidance, access, isLocked, isShown, now, askForLocation: retry };

@@ -3,6 +3,7 @@ import { credentialsSchema, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from '@wal
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { SignInMode } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -39,6 +40,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const submit = () =>
     attempt(
       handleSubmit(async credentials => {
+        // It would hide the answer: the line under the form and, on Android, any notice.
+        Keyboard.dismiss();
         const failure = await dispatch(signIn(mode, credentials));
         const refusal = failure?.kind === 'refused' && REFUSALS[failure.status];
         if (refusal) {

@@ -1,4 +1,4 @@
-import type { Fix } from '@walkday/core';
+import { MINUTE_MS, type Fix } from '@walkday/core';
 import {
   askLocationAccess,
   checkLocationAccess,
@@ -6,7 +6,10 @@ import {
   type FixResult,
 } from '../../device/location';
 import type { AppThunk } from '../types';
-import { accessChecked, fixArrived, fixFailed } from './locationSlice';
+import { accessChecked, fixArrived, fixExpired, fixFailed, selectLastFix } from './locationSlice';
+
+/** After this long, the last fix no longer stands in for one that can't be had. */
+const FIX_LIFE_MS = 10 * MINUTE_MS;
 
 interface Prompting {
   /** Only this may show the system's prompt. */
@@ -28,7 +31,11 @@ export const fixReported = ({ fix, failure }: FixResult) =>
 /** Takes one fix. Resolves to null without permission or a signal; `selectLocationAccess` says which. */
 export const locate =
   ({ ask }: Prompting): AppThunk<Promise<Fix | null>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
+    const last = selectLastFix(getState());
+    if (last && Date.now() - last.at > FIX_LIFE_MS) {
+      dispatch(fixExpired());
+    }
     if (!(await dispatch(obtainAccess({ ask })))) {
       return null;
     }

@@ -29,12 +29,15 @@ export const locationSlice = createSlice({
       access: 'granted' as const,
       lastFix: payload,
     }),
+    fixExpired(state) {
+      state.lastFix = null;
+    },
     fixFailed: (state, { payload: failure }: PayloadAction<LocationFailure>) =>
       failure === 'noSignal' ? state : { access: failure, lastFix: null },
   },
 });
 
-export const { accessChecked, fixArrived, fixFailed } = locationSlice.actions;
+export const { accessChecked, fixArrived, fixExpired, fixFailed } = locationSlice.actions;
 
 export const selectLastFix = (state: RootState): Fix | null => state.location.lastFix;
 
