@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { estimateLeg } from '@walkday/core';
 import { AppState, DeviceEventEmitter, NativeModules, Vibration } from 'react-native';
 import { openSettings, requestMultiple } from 'react-native-permissions';
-import { makePlace } from '../../../../core/test/fixtures';
+import { daily, makePlace } from '../../../../core/test/fixtures';
 import { legThrough, NINE, offset, tripThrough } from '../../../../core/test/walks';
 import { fakeBackend } from '../../../test/fakeBackend';
 import {
@@ -54,6 +54,14 @@ test('Go asks for location, then the cue, the camera and the panel follow the wa
   expect(setStop).not.toHaveBeenCalled();
   await press('Follow me');
   expect(setStop).toHaveBeenCalledTimes(1);
+});
+
+test('the panel warns of a next stop that will be closed', async () => {
+  const closed = makePlace('early', { ...offset(0, 400), hours: daily('08:00', '10:00') });
+  const trip = tripThrough([closed, makePlace('other', offset(0, 800))]);
+  jest.setSystemTime(NINE + 2 * 3_600_000);
+  await renderWalk(trip);
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/early.*Closed/);
 });
 
 test('an arrival vibrates once and lets the screen sleep until Continue', async () => {

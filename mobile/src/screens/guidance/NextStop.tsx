@@ -4,12 +4,13 @@ import {
   MINUTE_MS,
   minutesLate,
   numberedStops,
+  timelineOf,
   type Directions,
   type Instant,
   type NumberedStop,
   type Trip,
 } from '@walkday/core';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -17,6 +18,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLargeText } from '../../hooks/useTextScale';
 import { formatDate, formatDistance, formatDuration, joinFacts } from '../../i18n/format';
+import { formatWarning } from '../../i18n/formatWarning';
 import { colors, radii, spacing } from '../../theme';
 
 interface NextStopProps {
@@ -50,6 +52,8 @@ export function NextStop({
   const arrival = now + (directions || isResting ? minutes * MINUTE_MS : 0);
   const late = minutesLate(trip, next, arrival);
   const count = { number, total: numberedStops(trip).length };
+  const timeline = useMemo(() => timelineOf(trip), [trip]);
+  const warning = timeline.stops.find(planned => planned.number === number)?.warnings[0];
 
   return (
     <View style={styles.block}>
@@ -75,6 +79,11 @@ export function NextStop({
                 : t('guidance.planned', { clock: stop.plannedArrival }),
             )}
           </Text>
+          {warning && (
+            <Text variant="label" color="accentDeep" maxScale={1.3}>
+              {formatWarning(warning, timeline.dayEnd)}
+            </Text>
+          )}
         </View>
         {compass}
       </View>

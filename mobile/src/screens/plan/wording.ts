@@ -1,11 +1,9 @@
 import {
   dayEndOf,
   MAX_PLANNED_PLACES,
-  type DayEnd,
   type LeftOutDetail,
   type Place,
   type Stop,
-  type StopWarning,
   type TimelineStop,
   type Trip,
   type TripChanges,
@@ -37,24 +35,6 @@ export function visitText({ stop, waitMinutes, notes }: TimelineStop): string {
     ...notes.map(note => t(`plan.note.${note.kind}`, { clock: 'clock' in note ? note.clock : '' })),
     stop.mustSee && !stop.bookedTime && t('plan.timeline.mustSee'),
   );
-}
-
-export function warningText(warning: StopWarning, dayEnd: DayEnd): string {
-  switch (warning.kind) {
-    case 'closed':
-      return t(warning.allDay ? 'plan.warning.closedAllDay' : 'plan.warning.closed');
-    case 'afterSunset':
-      return t(dayEnd.kind === 'sunset' ? 'plan.warning.afterSunset' : 'plan.warning.afterDayEnd', {
-        duration: formatDuration(warning.minutes),
-      });
-    case 'lateForBooking':
-      return t('plan.warning.lateForBooking', {
-        clock: warning.clock,
-        duration: formatDuration(warning.minutes),
-      });
-    default:
-      return t(`plan.warning.${warning.kind}`, { clock: warning.clock });
-  }
 }
 
 export function leftOutText(detail: LeftOutDetail, { city, date }: Trip): string {

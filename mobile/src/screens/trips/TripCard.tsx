@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Trip } from '@walkday/core';
+import { recapDayOf, type Trip } from '@walkday/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -18,7 +18,8 @@ export function TripCard({ trip, onDelete }: { trip: Trip; onDelete: () => void 
   const { id: tripId, name } = trip;
   const visits = trip.stops.filter(stop => stop.placeId !== null);
   const cover = trip.places.find(place => place.id === visits[0]?.placeId);
-  const facts = joinFacts(formatDate(trip.date), t('common.stops', { count: visits.length }));
+  const { date } = trip.state === 'completed' ? recapDayOf(trip) : trip;
+  const facts = joinFacts(formatDate(date), t('common.stops', { count: visits.length }));
   const state = t(`trips.state.${trip.state}`);
   return (
     <View testID="trip" style={styles.card}>

@@ -16,7 +16,8 @@ import { locate } from '../../../store/location/locate';
 import { selectWalkTimes } from '../../../store/routing/routingSlice';
 import { spacing } from '../../../theme';
 import { ClockCell } from '../timeline/ClockCell';
-import { titleOf, walkingCostText, warningText } from '../wording';
+import { formatWarning } from '../../../i18n/formatWarning';
+import { titleOf, walkingCostText } from '../wording';
 import type { PlanSheetProps } from './sheetProps';
 
 function Proposal({ current, replan: { trip, changes } }: { current: Trip; replan: Replan }) {
@@ -47,7 +48,7 @@ function Proposal({ current, replan: { trip, changes } }: { current: Trip; repla
               </Text>
               {warnings.map(warning => (
                 <Text key={warning.kind} variant="caption" color="accent">
-                  {warningText(warning, dayEnd)}
+                  {formatWarning(warning, dayEnd)}
                 </Text>
               ))}
             </View>

@@ -1,6 +1,7 @@
 import type { Place, Timeline, TimelineStop, Trip } from '@walkday/core';
 import { t } from '../../../i18n';
-import { titleOf, visitText, warningText } from '../wording';
+import { formatWarning } from '../../../i18n/formatWarning';
+import { titleOf, visitText } from '../wording';
 import type { PinTone } from './StopPin';
 
 /** Plain values, so that a step of a drag redraws only the rows whose words change. */
@@ -30,7 +31,7 @@ export function lookOf(row: TimelineStop, { totals, dayEnd }: Timeline, trip: Tr
     ...plain,
     tone: place?.kind === 'viewpoint' && number === totals.places ? 'finale' : 'ahead',
     details: visitText(row),
-    warnings: row.warnings.map(warning => warningText(warning, dayEnd)).join('\n'),
+    warnings: row.warnings.map(warning => formatWarning(warning, dayEnd)).join('\n'),
   };
 }
 
