@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expectAccessible, press, restartWith, text } from './support/app';
+import { button, expectAccessible, press, restartWith, SUBSCRIBER, text } from './support/app';
 import {
   decisionsOnDevice,
   expectAtRest,
@@ -12,7 +12,6 @@ import {
   topTitle,
   type Pointer,
 } from './support/deck';
-import { SUBSCRIBER } from './support/deckData';
 import { expect, test } from './support/test';
 
 const paywall = (page: Page) => text(page, "That's 10 places for today");

@@ -1,5 +1,5 @@
 import { deckOrder } from '@walkday/core';
-import { button, openCity, press, restartWith, text } from './support/app';
+import { button, openCity, press, restartWith, SUBSCRIBER, text } from './support/app';
 import {
   card,
   decisionsOnDevice,
@@ -23,7 +23,6 @@ import {
   romanPlaces,
   servePlaces,
   storedDeck,
-  SUBSCRIBER,
 } from './support/deckData';
 import { expect, test } from './support/test';
 

@@ -5,13 +5,14 @@ import {
   goOffline,
   openCity,
   openTab,
+  part,
   press,
   setTextScale,
   text,
 } from './support/app';
 import { likePlaces, openDeck, openShortlist, pile } from './support/deck';
 import { allowLocationAt, arrival, cue, endDay } from './support/guidance';
-import { openStop, part, stopTitles } from './support/plan';
+import { openStop, stopTitles } from './support/plan';
 import { card } from './support/recap';
 import { expect, test } from './support/test';
 

@@ -1,5 +1,14 @@
 import { offset } from '../../core/test/walks';
-import { button, expectAccessible, goOffline, press, restartWith, text } from './support/app';
+import {
+  button,
+  expectAccessible,
+  goOffline,
+  part,
+  press,
+  restartWith,
+  SUBSCRIBER,
+  text,
+} from './support/app';
 import {
   allowLocationAt,
   arrival,
@@ -12,9 +21,8 @@ import {
   serveStyle,
   stepTo,
   storedTrip,
-  SUBSCRIBED,
 } from './support/guidance';
-import { part, reopenPlan, romeTrip } from './support/plan';
+import { reopenPlan, romeTrip } from './support/plan';
 import { expect, test } from './support/test';
 
 // Rome is outside the walking graph, so these legs are estimates with or without reference data.
@@ -115,7 +123,7 @@ test('closing the app mid-walk resumes at the same stop, and asks when that is n
   page,
 }) => {
   await allowLocationAt(page, trip.start);
-  await goOn(page, trip, SUBSCRIBED);
+  await goOn(page, trip, SUBSCRIBER);
   await press(page, "I'm here");
   await expect.poll(async () => (await storedTrip(page, trip.id)).guidedStopsUsed).toBe(1);
 

@@ -1,6 +1,5 @@
-import { goOffline, press, text } from './support/app';
+import { goOffline, press, storedRecords, text } from './support/app';
 import { openDeck, pile, startTrip, topTitle } from './support/deck';
-import { storedRecords } from './support/guidance';
 import { stopTitles } from './support/plan';
 import { addressOf, WIKI_BACKEND_PORT } from './support/ports';
 import { expect, test } from './support/test';

@@ -1,6 +1,6 @@
-import { button, openTab, press, text } from './support/app';
+import { button, openTab, part, press, text } from './support/app';
 import { likeCards, openDeck, planDay, startTrip } from './support/deck';
-import { dragStopOver, part, reopenPlan, romeTrip, stopTimes, stopTitles } from './support/plan';
+import { dragStopOver, reopenPlan, romeTrip, stopTimes, stopTitles } from './support/plan';
 import { expect, test } from './support/test';
 
 test('cards swiped in Rome become a timed day that is still in Trips after a restart', async ({

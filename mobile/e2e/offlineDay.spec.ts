@@ -1,15 +1,7 @@
 import sharp from 'sharp';
-import { openTab, press, text } from './support/app';
+import { openTab, press, storedRecords, text } from './support/app';
 import { planDay } from './support/deck';
-import {
-  allowLocationAt,
-  arrival,
-  endDay,
-  nextStop,
-  placesOf,
-  stepTo,
-  storedRecords,
-} from './support/guidance';
+import { allowLocationAt, arrival, endDay, nextStop, placesOf, stepTo } from './support/guidance';
 import { stopTitles } from './support/plan';
 import { card, exportCard } from './support/recap';
 import { expect, test } from './support/test';

@@ -1,12 +1,19 @@
 import { minutesOfClock, routedWalkTimes } from '@walkday/core';
 import { daily, makePlace, ROME } from '../../core/test/fixtures';
-import { button, expectAccessible, goOffline, press, setTextScale, text } from './support/app';
+import {
+  button,
+  expectAccessible,
+  goOffline,
+  part,
+  press,
+  setTextScale,
+  text,
+} from './support/app';
 import {
   dragStopOver,
   holdStop,
   openPlan,
   openStop,
-  part,
   reopenPlan,
   romeTrip,
   savedTrip,

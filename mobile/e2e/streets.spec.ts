@@ -1,7 +1,17 @@
 import { decodePolyline, distanceMeters } from '@walkday/core';
 import { offset, pointsThrough } from '../../core/test/walks';
 import { plan } from '../src/i18n/en/plan';
-import { expectAccessible, goOffline, goOnline, press, restartWith, text } from './support/app';
+import {
+  expectAccessible,
+  goOffline,
+  goOnline,
+  part,
+  press,
+  restartWith,
+  storedRecords,
+  SUBSCRIBER,
+  text,
+} from './support/app';
 import { planDay } from './support/deck';
 import {
   allowLocationAt,
@@ -17,11 +27,9 @@ import {
   routedTrip,
   serveStyle,
   stepTo,
-  storedRecords,
   storedTrip,
-  SUBSCRIBED,
 } from './support/guidance';
-import { openPlan, part, reopenPlan, stopTitles } from './support/plan';
+import { openPlan, reopenPlan, stopTitles } from './support/plan';
 import { expect, test } from './support/test';
 import { HAS_TILEMAKER, serveManhattanTiles } from './support/tiles';
 
@@ -75,7 +83,7 @@ test('a day planned in Lower Manhattan and walked with noisy GPS gives its turns
   });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await allowLocationAt(page, here);
-  await restartWith(page, SUBSCRIBED);
+  await restartWith(page, SUBSCRIBER);
   await planDay(page, 'New York', ['9/11 Memorial', 'The Battery', 'Wall Street']);
   await expect(text(page, plan.readiness.draft.ready)).toBeVisible();
   await press(page, 'Go');

@@ -1,5 +1,4 @@
-import { button, openTab, press, restartWith, text } from './support/app';
-import { storedRecords } from './support/guidance';
+import { button, openTab, press, restartWith, storedRecords, text } from './support/app';
 import { romeTrip } from './support/plan';
 import { expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
-import { button, expectAccessible, goOffline, press, text } from './support/app';
-import { openWalks, part, stopTitles } from './support/plan';
+import { button, expectAccessible, goOffline, part, press, text } from './support/app';
+import { openWalks, stopTitles } from './support/plan';
 import { expect, test } from './support/test';
 
 test('with no signal, a theme opens as the day that its card promised, and spends no like', async ({

@@ -8,7 +8,7 @@ import { Wikidata } from '../wiki/wikidata';
 import { localeOf } from './gazetteer/areas';
 import type { FoundCity } from './gazetteer/gazetteer';
 
-export const WIKIDATA_WAIT_MS = 600;
+const WIKIDATA_WAIT_MS = 600;
 const GIVE_UP_MS = 8000;
 // A name costs two of the calls that decks also need, so search asks for few.
 const RESULTS_ASKED = 3;

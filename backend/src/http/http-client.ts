@@ -11,7 +11,7 @@ export type RequestOptions = Pick<
   'params' | 'headers' | 'responseType' | 'timeout' | 'validateStatus' | 'maxContentLength'
 > & { signal?: AbortSignal };
 
-export class OfflineError extends Error {
+class OfflineError extends Error {
   constructor(hostname: string) {
     super(`OFFLINE is set, so ${hostname} is not called`);
   }

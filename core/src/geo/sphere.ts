@@ -1,7 +1,7 @@
 import type { LatLon } from '../model/primitives';
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
-export const RADIANS = Math.PI / 180;
+const RADIANS = Math.PI / 180;
 
 /** Brings a longitude, or a turn, into [-180, 180). */
 export const wrapDegrees = (degrees: number): number =>

@@ -6,7 +6,7 @@ import { lineOf, spotsNear } from './line';
 import type { NumberedStop } from './progress';
 import { toleranceOf } from './tracking';
 
-export const ARRIVAL_METERS = 40;
+const ARRIVAL_METERS = 40;
 /** Twice the arrival circle, so that fixes which wander in and out of it are one visit. */
 const AWAY_METERS = 2 * ARRIVAL_METERS;
 const FIXES_TO_WALK_AWAY = 3;

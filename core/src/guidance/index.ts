@@ -1,4 +1,3 @@
-export { ARRIVAL_METERS } from './arrival';
 export * from './directions';
 export * from './fix';
 export { followFix, reachStop, type Step, type Walk } from './followFix';

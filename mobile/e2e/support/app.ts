@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { MORNING } from './test';
 
 const API = /^\/(auth|cities|places|route|map)\b/;
 
@@ -12,6 +13,9 @@ export const press = (page: Page, name: string | RegExp) => button(page, name).c
 
 export const text = (page: Page, content: string | RegExp) =>
   page.locator('#phone').getByText(content).filter({ visible: true });
+
+export const part = (page: Page, testId: string) =>
+  page.getByTestId(testId).filter({ visible: true });
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
@@ -59,6 +63,30 @@ export async function restartWith(page: Page, records: Record<string, unknown>) 
   }, Object.entries(records));
   await page.reload();
 }
+
+/** Every record on the device, by key. */
+export const storedRecords = (page: Page) =>
+  page.evaluate(async () => {
+    const done = request =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('walkday'));
+    const store = database
+      .transaction(database.objectStoreNames[0])
+      .objectStore(database.objectStoreNames[0]);
+    const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+    database.close();
+    return Object.fromEntries(keys.map((key, index) => [key, JSON.parse(values[index]).data]));
+  });
+
+/** For `restartWith`. */
+export const SUBSCRIBER = {
+  'entitlement/current': {
+    pro: true,
+    plan: 'annual',
+    expiresAt: '2028-01-01T00:00:00.000Z',
+    checkedAt: MORNING.toISOString(),
+  },
+};
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })

@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import type { Place } from '@walkday/core';
-import { button, openCity, press, restartWith } from './app';
+import { button, openCity, part, press, restartWith } from './app';
 import { servePlaces, storedDeck } from './deckData';
 
-export const pile = (page: Page) => page.getByTestId('card-pile').filter({ visible: true });
+export const pile = (page: Page) => part(page, 'card-pile');
 
-export const meter = (page: Page) => page.getByTestId('day-meter').filter({ visible: true });
+export const meter = (page: Page) => part(page, 'day-meter');
 
 /** The title on the top card, or null when the deck has run out. */
 export const topTitle = (page: Page) =>

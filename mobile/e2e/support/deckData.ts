@@ -5,17 +5,6 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { PLACE_KINDS, placeSchema, type Place, type SwipeDecision } from '@walkday/core';
 import { PAGE_SIZE } from '../../src/store/decisions/pages';
-import { MORNING } from './test';
-
-/** For `restartWith`. */
-export const SUBSCRIBER = {
-  'entitlement/current': {
-    pro: true,
-    plan: 'annual',
-    expiresAt: '2028-01-01T00:00:00.000Z',
-    checkedAt: MORNING.toISOString(),
-  },
-};
 
 export const openDaily = (open: string, close: string, weekdays = [0, 1, 2, 3, 4, 5, 6]) =>
   weekdays.map(weekday => ({ weekday, open, close }));

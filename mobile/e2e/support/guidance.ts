@@ -1,17 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { findBuiltInCity, placeFromStarter, placeInTrip } from '@walkday/core';
 import newYorkDeck from '../../../core/data/decks/new-york.json';
-import { button, press, restartWith } from './app';
-import { part, reopenPlan, savedTrip } from './plan';
-
-export const SUBSCRIBED = {
-  'entitlement/current': {
-    pro: true,
-    plan: 'annual',
-    expiresAt: null,
-    checkedAt: '2027-01-06T06:00:00Z',
-  },
-};
+import { button, part, press, restartWith, storedRecords } from './app';
+import { reopenPlan, savedTrip } from './plan';
 
 /** 09:00 in New York. */
 export const NEW_YORK_MORNING = new Date('2027-01-06T14:00:00Z');
@@ -43,20 +34,6 @@ export function manhattanTrip() {
     },
   );
 }
-
-/** Every record on the device, by key. */
-export const storedRecords = (page: Page) =>
-  page.evaluate(async () => {
-    const done = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('walkday'));
-    const store = database
-      .transaction(database.objectStoreNames[0])
-      .objectStore(database.objectStoreNames[0]);
-    const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
-    database.close();
-    return Object.fromEntries(keys.map((key, index) => [key, JSON.parse(values[index]).data]));
-  });
 
 export const storedTrip = async (page: Page, id: string) =>
   (await storedRecords(page))[`trip/${id}`];

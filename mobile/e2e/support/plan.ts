@@ -10,7 +10,7 @@ import {
   type TripRequest,
 } from '@walkday/core';
 import romeDeck from '../../../core/data/decks/rome.json';
-import { button, openCity, openTab, press, restartWith } from './app';
+import { button, openCity, openTab, part, press, restartWith } from './app';
 import { MORNING } from './test';
 
 /** Six places that fit a January day in Rome, ending at a viewpoint. */
@@ -57,9 +57,6 @@ export async function reopenPlan(page: Page, name: string) {
   await button(page, new RegExp(`^${name}`)).click();
   await expect(part(page, 'plan-sunset')).toBeVisible();
 }
-
-export const part = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
 
 export const stopRow = (page: Page, title: string) =>
   part(page, 'plan-stop').filter({ has: page.getByText(title, { exact: true }) });

@@ -2,7 +2,7 @@ import { distanceMeters, type LatLon, type PlaceKind, type WalkTheme } from '@wa
 import type { Candidate } from './candidate';
 
 /** Beyond this a place is a day trip, or its coordinates are wrong. */
-export const CITY_RADIUS_METERS = 10_000;
+const CITY_RADIUS_METERS = 10_000;
 const EASY_REACH_METERS = 2500;
 const ESSENTIALS = 10;
 

@@ -23,7 +23,7 @@ export interface Built<T> {
   faults: string[];
 }
 
-export const MAX_DECK_SIZE = 60;
+const MAX_DECK_SIZE = 60;
 /** Two batches for each source, which keeps a cold deck within 15 calls. */
 const MAX_LOOKED_UP = 100;
 const THIN_GUIDE = 24;

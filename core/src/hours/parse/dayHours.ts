@@ -1,4 +1,5 @@
-import { certain, DAY_MINUTES, type Span, type Statement } from './model';
+import { DAY_MINUTES } from '../../time/calendar';
+import { certain, type Span, type Statement } from './model';
 import { minutesBetween } from './times';
 
 export type OpenStatement = Extract<Statement, { kind: 'open' }>;

@@ -7,8 +7,6 @@ export function certain(condition: unknown, doubt: string): asserts condition {
   }
 }
 
-export const DAY_MINUTES = 24 * 60;
-
 /** A bit for each weekday, from Sunday. Holidays and "first Sundays" are no weekday at all. */
 export type Days = number;
 export const EVERY_DAY: Days = 0b1111111;

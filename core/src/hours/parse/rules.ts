@@ -1,6 +1,7 @@
+import { DAY_MINUTES } from '../../time/calendar';
 import type { OpeningRule } from '../../model/place';
 import { formatDayOfYear, restOfYear, seasonLength, twoDigits, YEAR_DAYS } from './dates';
-import { DAY_MINUTES, type Season, type Span } from './model';
+import { type Season, type Span } from './model';
 import type { Cell } from './schedule';
 
 function formatClock(minutes: number): string {

@@ -1,4 +1,5 @@
-import { certain, DAY_MINUTES, type Span } from './model';
+import { DAY_MINUTES } from '../../time/calendar';
+import { certain, type Span } from './model';
 
 const NOON = 12 * 60;
 const HOUR = 60;

@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '../../time/calendar';
 import {
   ALL_YEAR,
   DATE,
@@ -8,7 +9,7 @@ import {
   seasonLength,
   WEEKDAY,
 } from './dates';
-import { DAY_MINUTES, shapeOf, type Subject, type Token } from './model';
+import { shapeOf, type Subject, type Token } from './model';
 import { readSpan, TIME, timeReadings } from './times';
 import * as words from './vocabulary';
 

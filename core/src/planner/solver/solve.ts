@@ -8,7 +8,7 @@ import { timeOrder, type Schedule } from './timeOrder';
 import { tabulate, type TabledProblem } from './walkTable';
 
 /** Up to this many places, and a break besides, the result is the best there is. */
-export const MAX_PROVEN_PLACES = 12;
+const MAX_PROVEN_PLACES = 12;
 
 // Effort is counted in work done, never on a clock, so a slow phone gets the same plan as a fast one.
 /** Before a proof: the better the day to beat, the less there is to search. */

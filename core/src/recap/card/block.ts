@@ -20,7 +20,7 @@ export interface TextStyle {
 
 export const EMPTY: Block = { height: 0, texts: [], rules: [] };
 
-export const movedRect = (rect: Rect, x: number, y: number): Rect => ({
+const movedRect = (rect: Rect, x: number, y: number): Rect => ({
   ...rect,
   x: rect.x + x,
   y: rect.y + y,

@@ -1,4 +1,5 @@
 import type { PlaceKind } from '@walkday/core';
+import * as halls from './scenes/halls';
 import * as monuments from './scenes/monuments';
 import * as outdoors from './scenes/outdoors';
 import * as sacred from './scenes/sacred';
@@ -8,14 +9,14 @@ import type { Scene, Sketchpad } from './Sketchpad';
 type Scenes = readonly [Scene, ...Scene[]];
 
 const BY_KIND: Record<PlaceKind, Scenes> = {
-  landmark: [monuments.portico, monuments.palace, monuments.clockTower, monuments.obelisk],
-  museum: [monuments.portico, monuments.palace, streets.modernGallery, streets.pictureGallery],
+  landmark: [halls.portico, halls.palace, monuments.clockTower, monuments.obelisk],
+  museum: [halls.portico, halls.palace, streets.modernGallery, streets.pictureGallery],
   viewpoint: [outdoors.hilltop, outdoors.lookout, streets.hillTown],
   neighbourhood: [streets.street, streets.street, streets.hillTown],
   park: [outdoors.parkPath, outdoors.pond, outdoors.hilltop],
   sacred: [sacred.rotunda],
   market: [streets.stalls, streets.marketHall],
-  other: [streets.street, monuments.fountain, monuments.palace],
+  other: [streets.street, monuments.fountain, halls.palace],
 };
 
 const BUILT: PlaceKind[] = ['landmark', 'other', 'viewpoint'];
@@ -45,8 +46,8 @@ const BY_TITLE: [kinds: PlaceKind[], words: RegExp, scenes: Scenes][] = [
   [BUILT, /eiffel|tokyo tower|skytree|tv tower|cn tower|sky tower/, [monuments.tower]],
   [BUILT, /building|observat|skyline|center|petronas|burj|shard/, [streets.skyline]],
   [BUILT, /tower|clock|belfry|(town|city) hall|big ben/, [monuments.clockTower]],
-  [BUILT, /pantheon|panthéon|capitol|parliament|opera|library/, [monuments.portico]],
-  [[...BUILT, 'museum'], /palace|palazzo|palais/, [monuments.palace]],
+  [BUILT, /pantheon|panthéon|capitol|parliament|opera|library/, [halls.portico]],
+  [[...BUILT, 'museum'], /palace|palazzo|palais/, [halls.palace]],
   [
     [...BUILT, 'park', 'neighbourhood'],
     /lighthouse|beach|\bbay\b|harbour|\bpier\b/,
@@ -56,7 +57,7 @@ const BY_TITLE: [kinds: PlaceKind[], words: RegExp, scenes: Scenes][] = [
   [[...BUILT, 'neighbourhood'], /hillside|steps|stairs/, [streets.hillTown]],
   [['museum'], /modern|contemporary|design|science/, [streets.modernGallery]],
   [['museum'], /galler/, [streets.pictureGallery]],
-  [['park'], /botanic/, [monuments.glasshouse]],
+  [['park'], /botanic/, [halls.glasshouse]],
 ];
 
 export function chooseScene(pad: Sketchpad, kind: PlaceKind, title: string): Scene {

@@ -4,8 +4,8 @@
 export type Shape = string;
 type Point = readonly [x: number, y: number];
 
-export const EDGE = 500;
-export const BOTTOM = 400;
+const EDGE = 500;
+const BOTTOM = 400;
 
 export const box = (x: number, top: number, width: number, bottom: number): Shape =>
   `M${x - width / 2} ${top}h${width}V${bottom}h${-width}z`;
