@@ -1,6 +1,7 @@
 import { offset } from '../../core/test/walks';
 import {
   button,
+  enterAirplaneMode,
   expectAccessible,
   goOffline,
   part,
@@ -91,15 +92,11 @@ test('acceptance 10: with location denied, the static route and the prompt appea
   await expect(cue(page)).toBeVisible();
 });
 
-test('the map draws when the connection went before it was ever opened', async ({
-  page,
-  context,
-}) => {
+test('the map draws when the connection went before it was ever opened', async ({ page }) => {
   await allowLocationAt(page, trip.start);
   await restartWith(page, { [`trip/${trip.id}`]: trip });
   await reopenPlan(page, trip.name);
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await enterAirplaneMode(page);
   await press(page, 'Go');
   await press(page, 'Show the whole route');
   await expectDrawn(page, 'stops', '1 2 3 4');

@@ -1,18 +1,15 @@
 import sharp from 'sharp';
-import { openTab, press, storedRecords, text } from './support/app';
+import { enterAirplaneMode, openTab, press, storedRecords, text } from './support/app';
 import { planDay } from './support/deck';
 import { allowLocationAt, arrival, endDay, nextStop, placesOf, stepTo } from './support/guidance';
 import { stopTitles } from './support/plan';
 import { card, exportCard } from './support/recap';
 import { expect, test } from './support/test';
 
-test('a whole day with no connection: swipe, plan, walk, recap, share', async ({
-  page,
-  context,
-}) => {
+test('a whole day with no connection: swipe, plan, walk, recap, share', async ({ page }) => {
   await allowLocationAt(page, { lat: 41.8933, lon: 12.4829 });
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await context.setOffline(true);
+  await page.goto('/');
+  await enterAirplaneMode(page);
   await openTab(page, 'Settings');
   await press(page, 'Grant subscription');
   await openTab(page, 'Cities');

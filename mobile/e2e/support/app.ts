@@ -37,6 +37,14 @@ export const goOffline = (page: Page) =>
     route => route.abort('internetdisconnected'),
   );
 
+/** Cuts off the whole browser, once it has fetched what a phone has built in. */
+export async function enterAirplaneMode(page: Page) {
+  await page.getByRole('button').first().waitFor();
+  await page.evaluate(() => document.fonts.ready);
+  await expect.poll(() => page.workers()).not.toEqual([]);
+  await page.context().setOffline(true);
+}
+
 export const goOnline = (page: Page) => page.unrouteAll();
 
 /** Call before the page loads. */

@@ -7,7 +7,7 @@ export const MORNING = new Date('2027-01-06T06:00:00Z');
 export const test = base.extend({
   page: async ({ page }, run) => {
     const errors: string[] = [];
-    page.on('pageerror', error => errors.push(String(error.stack)));
+    page.on('pageerror', error => errors.push(error.stack || error.message));
     page.on('console', message => {
       // The browser itself logs each request that a test cuts off or has refused.
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
