@@ -1,6 +1,7 @@
 import type { Instant } from '../model/primitives';
 import type { Stop } from '../model/trip';
 import { MINUTE_MS } from '../time/calendar';
+import { sum } from './sum';
 
 export interface TimedStop {
   stop: Stop;
@@ -22,8 +23,6 @@ const LONGEST_PAUSE_MS = 6 * 60 * MINUTE_MS;
 const LEAST_VISITING_MS = 5 * MINUTE_MS;
 /** Nobody walks in less than this share of the planned time. */
 const BRISKEST_SHARE = 0.5;
-
-const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
 const walkMsTo = ({ stop }: TimedStop): number => stop.walkMinutesFromPrev * MINUTE_MS;
 

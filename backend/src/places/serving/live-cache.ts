@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@walkday/core';
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -30,9 +31,8 @@ interface Entry {
   refreshAt: number;
 }
 
-const MINUTE = 60_000;
-export const FRESH_MS = 7 * 24 * 60 * MINUTE;
-export const RETRY_MS = 15 * MINUTE;
+export const FRESH_MS = 7 * 24 * 60 * MINUTE_MS;
+export const RETRY_MS = 15 * MINUTE_MS;
 /** With nothing to show, a traveller is waiting. Long enough for their next poll to hear of it. */
 export const RETRY_EMPTY_MS = 4000;
 const MAX_BYTES = 64 * 1024 * 1024;

@@ -1,9 +1,9 @@
 import type { Rect } from './cardTypes';
+import { sum } from '../sum';
 
 /** A picture, or pictures side by side or one above another, with the shape that they make uncropped. */
 type Group = { aspect: number } & ({ index: number } | { across: boolean; parts: Group[] });
 
-const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 const lengthOf = (group: Group, across: boolean) => (across ? group.aspect : 1 / group.aspect);
 
 function groupOf(across: boolean, parts: Group[]): Group {

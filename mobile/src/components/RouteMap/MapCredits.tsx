@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Image, Linking, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import mapboxLogo from '../../../assets/map/mapbox-logo.png';
-import { notifyError } from '../../store/notify';
+import { attempt } from '../../store/attempt';
 import { radii, spacing } from '../../theme';
 import { Text } from '../Text';
 
@@ -17,8 +17,7 @@ const FOR_ROUTED_LINES = ['openStreetMap'] as const;
 /** What Mapbox asks for over its tiles, and OpenStreetMap over lines routed on its streets. */
 export function MapCredits({ isMapbox, bottom }: { isMapbox: boolean; bottom: number }) {
   const { t } = useTranslation();
-  const open = (url: string) =>
-    void Linking.openURL(url).catch(() => notifyError(t('common.unexpected')));
+  const open = (url: string) => attempt(Linking.openURL(url));
   return (
     <View style={[styles.credits, { bottom }]}>
       {isMapbox && (
